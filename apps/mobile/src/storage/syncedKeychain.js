@@ -1,0 +1,2 @@
+/** Only iOS can sync keychain items: see `syncedKeychain.ios.js`. */
+export const syncedKeychain = null;

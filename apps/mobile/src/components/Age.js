@@ -1,0 +1,55 @@
+import moment from 'moment';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { i18n } from '~/i18n';
+
+import { Text } from './Text';
+
+const TICK_MS = 20_000;
+
+// One timer serves every age on screen, and runs only while there is one.
+const listeners = new Set();
+let stopClock = null;
+
+function startClock() {
+  const tick = () => listeners.forEach((listener) => listener());
+  const timer = setInterval(tick, TICK_MS);
+  const resumed = AppState.addEventListener('change', tick);
+  return () => {
+    clearInterval(timer);
+    resumed?.remove();
+  };
+}
+
+function subscribe(listener) {
+  if (listeners.size === 0) stopClock = startClock();
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) stopClock();
+  };
+}
+
+function wordAge(minutes, prefix) {
+  const elapsed = moment.duration(minutes, 'minutes');
+  const unit = ['days', 'hours', 'minutes'].find((name) => elapsed.as(name) >= 1);
+  if (!unit) return i18n.t(`${prefix}.now`);
+  return i18n.t(`${prefix}.${unit}`, { count: Math.floor(elapsed.as(unit)) });
+}
+
+/** "5 min ago", kept current; null without a time. `spoken` writes the unit out for a screen reader. */
+export function useAge(at, { spoken = false } = {}) {
+  const minutes = useSyncExternalStore(subscribe, () =>
+    at == null ? null : moment().diff(new Date(at), 'minutes'),
+  );
+  return minutes === null ? null : wordAge(minutes, spoken ? 'age.spoken' : 'age');
+}
+
+export function Age({ at, ...props }) {
+  return (
+    <Text variant="caption" tone="muted" {...props}>
+      {useAge(at)}
+    </Text>
+  );
+}

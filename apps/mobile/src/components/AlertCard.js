@@ -1,0 +1,111 @@
+import { revealControls } from '@secops/core/alerts/safeText.js';
+import { pagingSeverity } from '@secops/core/alerts/severity.js';
+import { sourceOf } from '@secops/core/sources/registry.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLargeText, useThemedStyles } from '~/theme';
+
+import { Age, useAge } from './Age';
+import { Icon } from './Icon';
+import { RowFrame } from './RowFrame';
+import { SeverityChip } from './SeverityChip';
+import { StatusLabel } from './StatusLabel';
+import { Text } from './Text';
+
+/** An alert as a list row. Giving `selected` turns it into a checkbox. */
+export const AlertCard = memo(function AlertCard({
+  alert,
+  selected,
+  onPress,
+  onLongPress,
+  testID,
+}) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(themed);
+  const large = useLargeText();
+  const spokenAge = useAge(alert.detectedAt, { spoken: true });
+
+  const source = sourceOf(alert.source).shortName;
+  const title = revealControls(alert.title);
+  const where = alert.hostName ?? alert.resourceName ?? alert.resourceId ?? alert.user;
+  const place = where && revealControls(where);
+  const assignee = alert.assignee && revealControls(alert.assignee);
+  // A vendor's band can be above ours, and then it is the vendor's word that woke the analyst.
+  const vendorBand = pagingSeverity(alert);
+  const ratedHigher = vendorBand !== alert.severity && {
+    source,
+    word: t(`severity.${vendorBand}`),
+  };
+
+  const sentence = [
+    t(`severity.${alert.severityRated ? alert.severity : 'unrated'}`),
+    ratedHigher && t('card.spokenVendorSeverity', ratedHigher),
+    title,
+    place && t('card.on', { place }),
+    t('card.from', { source }),
+    t(`status.${alert.status}`),
+    assignee && t('card.assigned', { name: assignee }),
+    spokenAge,
+  ];
+
+  return (
+    <RowFrame
+      label={sentence.filter(Boolean).join(', ')}
+      selected={selected}
+      alarming={alert.severity === 'critical' && alert.status === 'new'}
+      onPress={() => onPress(alert)}
+      onLongPress={onLongPress && (() => onLongPress(alert))}
+      testID={testID ?? 'alert-card'}
+    >
+      <View style={[styles.line, large && styles.wrapped]}>
+        <SeverityChip severity={alert.severity} rated={alert.severityRated} />
+        <Text variant="caption" tone="muted" numberOfLines={1} style={!large && styles.fill}>
+          {ratedHigher ? t('card.vendorSeverity', ratedHigher) : source}
+        </Text>
+        <Age at={alert.detectedAt} />
+      </View>
+      <Text variant={alert.status === 'new' ? 'label' : 'body'} numberOfLines={large ? 4 : 2}>
+        {title}
+      </Text>
+      <View style={large ? null : styles.line}>
+        <View style={[styles.detail, !large && styles.fill]}>
+          {place ? <Detail icon={placeIcon(alert)} text={place} lines={large ? 2 : 1} /> : null}
+        </View>
+        {assignee ? (
+          <View style={[styles.detail, !large && styles.assignee]}>
+            <Detail icon="account-arrow-left-outline" text={assignee.split('@')[0]} lines={1} />
+          </View>
+        ) : null}
+        <StatusLabel status={alert.status} />
+      </View>
+    </RowFrame>
+  );
+});
+
+function placeIcon({ hostName, resourceName, resourceId }) {
+  if (hostName) return 'monitor';
+  return resourceName || resourceId ? 'cloud-outline' : 'account-outline';
+}
+
+function Detail({ icon, text, lines }) {
+  const styles = useThemedStyles(themed);
+  return (
+    <>
+      <Icon name={icon} size={15} />
+      <Text variant="caption" tone="muted" numberOfLines={lines} style={styles.shrink}>
+        {text}
+      </Text>
+    </>
+  );
+}
+
+const themed = ({ space }) => ({
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: space.s },
+  wrapped: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  assignee: { maxWidth: '28%' },
+});

@@ -1,0 +1,21 @@
+/** Bounds on what a vendor can make us hold. Lengths are in UTF-16 code units. */
+export const LIMITS = {
+  replyBytes: 32 * 1024 * 1024,
+  pagesPerListing: 10_000,
+  rawLength: 256 * 1024,
+  rawDepth: 24,
+  idLength: 512,
+  nameLength: 512,
+  titleLength: 1024,
+  valueLength: 2048,
+  linkLength: 4096,
+  proseLength: 16_384,
+  itemsRead: 2000,
+  hosts: 50,
+  processes: 16,
+  techniques: 50,
+  indicators: 200,
+  facts: 60,
+  remediationLines: 100,
+  comments: 200,
+};

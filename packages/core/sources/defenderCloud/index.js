@@ -1,6 +1,7 @@
 import { cloudField, credentialSchema, plainField } from '../credentialSchema.js';
 import { ENTRA_FIELDS } from '../entra/credentialFields.js';
 import { CLOUDS, isConsoleLink } from './clouds.js';
+import { normalise } from './normalise.js';
 
 export const defenderCloud = {
   code: 'C1',
@@ -25,4 +26,5 @@ export const defenderCloud = {
   ],
   regionOf: ({ cloud }) => cloud ?? 'commercial',
   isConsoleLink,
+  normalise,
 };

@@ -1,6 +1,7 @@
 import { cloudField, credentialSchema } from '../credentialSchema.js';
 import { ENTRA_FIELDS } from '../entra/credentialFields.js';
 import { CLOUDS, isConsoleLink } from './clouds.js';
+import { normalise } from './normalise.js';
 
 export const defenderEndpoint = {
   code: 'E2',
@@ -23,4 +24,5 @@ export const defenderEndpoint = {
   ],
   regionOf: ({ cloud }) => cloud ?? 'commercial',
   isConsoleLink,
+  normalise,
 };

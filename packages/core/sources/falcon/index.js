@@ -1,5 +1,6 @@
 import { cloudField, credentialSchema, plainField, secretField } from '../credentialSchema.js';
 import { API_HOSTS, isConsoleLink } from './clouds.js';
+import { normalise } from './normalise.js';
 
 export const falcon = {
   code: 'E1',
@@ -24,4 +25,5 @@ export const falcon = {
   ],
   regionOf: ({ cloud }) => cloud ?? 'us-1',
   isConsoleLink,
+  normalise,
 };

@@ -1,5 +1,6 @@
 import { credentialSchema, plainField, secretField } from '../credentialSchema.js';
 import { isConsoleLink, REGION } from './regions.js';
+import { normalise } from './normalise.js';
 
 export const guardDuty = {
   code: 'C2',
@@ -32,4 +33,5 @@ export const guardDuty = {
   ],
   regionOf: ({ region }) => region ?? null,
   isConsoleLink,
+  normalise,
 };

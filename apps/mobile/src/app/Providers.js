@@ -24,7 +24,7 @@ export function Providers({ children }) {
   }, [theme]);
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView role="main" style={styles.fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
           <ThemeContext value={theme}>

@@ -1,0 +1,5 @@
+export { assertAccessible } from './accessibility.js';
+export { alertRows, enterDemo, signInAs } from './app.js';
+export { launchBrowser, newPhone, openPhone } from './browser.js';
+export { skip } from './requirements.js';
+export { startSandbox } from './sandbox.js';

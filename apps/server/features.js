@@ -1,0 +1,12 @@
+/**
+ * The parts of the server. Each is an object with any of these:
+ *
+ * setup(ctx)                                add services to ctx; commands run this too
+ * routes(app, ctx)                          each route declares `config.access`
+ * onSocket(socket, ctx)                     a signed-in socket, with `socket.data.actor`
+ * start(ctx)                                begin timed work, once listening; returns its async stop
+ * onOrganisationCreated(trx, ctx, orgId)
+ * onChange(trx, ctx, orgId, changeSet)      inside the transaction that stores the change set
+ * sealedColumns                             [{ table, column, key = ['id'], boundTo(row) }]
+ */
+export const FEATURES = [];

@@ -20,3 +20,5 @@ i18n.use(initReactI18next).init({
   // React escapes what it draws.
   interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter.add('lowercase', (value) => value.toLowerCase());

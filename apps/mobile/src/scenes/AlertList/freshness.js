@@ -1,0 +1,42 @@
+import { sourceOf } from '@secops/core/sources/registry.js';
+
+/** ok, waiting (for its first sync), auth_failed, throttled or unreachable. */
+export function healthOf({ status, problem, lastSyncedAt }) {
+  if (status === 'auth_failed') return 'auth_failed';
+  if (problem?.kind === 'throttled') return 'throttled';
+  if (status === 'unreachable' || problem) return 'unreachable';
+  return lastSyncedAt ? 'ok' : 'waiting';
+}
+
+export const isFailing = (connection) => !['ok', 'waiting'].includes(healthOf(connection));
+
+/** Whether the device has lost touch. A full disk is a problem too, but the list is still true. */
+export const isCutOff = ({ online, stale, problem }) => !online || (stale && problem !== null);
+
+export function nameOf({ source, label }) {
+  const { shortName } = sourceOf(source);
+  return label.includes(shortName) ? label : `${shortName} (${label})`;
+}
+
+/** The list's trustworthiness in one word: offline, stale, failing, syncing, none, live or polled. */
+export function overallFreshness(link, connections) {
+  if (!link.online) return 'offline';
+  if (isCutOff(link)) return 'stale';
+  if (connections.some(isFailing)) return 'failing';
+  if (link.stale || connections.some((one) => healthOf(one) === 'waiting')) return 'syncing';
+  if (connections.length === 0) return 'none';
+  return link.live ? 'live' : 'polled';
+}
+
+/** Why the list is empty. It is 'clear' only when every source has just said so. */
+export function emptyReason({ link, connections, narrowed, asking }) {
+  const freshness = overallFreshness(link, connections);
+  const cutOff = isCutOff(link);
+  if (asking || (!link.loaded && !cutOff)) return 'loading';
+  if (freshness === 'none') return 'noSources';
+  if (narrowed && link.loaded) return 'filtered';
+  if (cutOff) return 'unconfirmed';
+  if (freshness === 'syncing') return 'loading';
+  const unreadable = connections.some((connection) => connection.unreadableCount > 0);
+  return freshness === 'failing' || unreadable || link.truncated ? 'incomplete' : 'clear';
+}

@@ -1,5 +1,6 @@
 import { cloudField, credentialSchema, plainField } from '../credentialSchema.js';
 import { ENTRA_FIELDS } from '../entra/credentialFields.js';
+import { createAdapter } from './adapter.js';
 import { CLOUDS, isConsoleLink } from './clouds.js';
 import { normalise } from './normalise.js';
 
@@ -27,4 +28,5 @@ export const defenderCloud = {
   regionOf: ({ cloud }) => cloud ?? 'commercial',
   isConsoleLink,
   normalise,
+  createAdapter,
 };

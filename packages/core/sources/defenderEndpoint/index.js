@@ -1,6 +1,8 @@
 import { cloudField, credentialSchema } from '../credentialSchema.js';
 import { ENTRA_FIELDS } from '../entra/credentialFields.js';
+import { createAdapter } from './adapter.js';
 import { CLOUDS, isConsoleLink } from './clouds.js';
+import { normaliseHost } from './hosts.js';
 import { normalise } from './normalise.js';
 
 export const defenderEndpoint = {
@@ -25,4 +27,6 @@ export const defenderEndpoint = {
   regionOf: ({ cloud }) => cloud ?? 'commercial',
   isConsoleLink,
   normalise,
+  normaliseHost,
+  createAdapter,
 };

@@ -1,4 +1,4 @@
-import { assembleHost } from '../records/assemble.js';
+import { assembleHost, openRecord } from '../records/assemble.js';
 import { fullDnsName, instanceId, instanceIn } from '../records/machines.js';
 import { wordKey } from '../records/text.js';
 
@@ -17,11 +17,11 @@ function osOf(device) {
   return version ?? platform;
 }
 
-/** A Host, from the fields of a device record. */
-export function normaliseHost(device) {
+export function normaliseHost(record) {
+  const { fields: device, nativeId } = openRecord(record, 'device_id');
   const status = device.text('status');
   const containment = CONTAINMENT.get(wordKey(status));
-  return assembleHost('E1', device.text('device_id'), {
+  return assembleHost('E1', nativeId, {
     hostname: device.text('hostname'),
     os: osOf(device),
     role: device.text('product_type_desc'),

@@ -1,5 +1,7 @@
 import { cloudField, credentialSchema, plainField, secretField } from '../credentialSchema.js';
+import { createAdapter } from './adapter.js';
 import { API_HOSTS, isConsoleLink } from './clouds.js';
+import { normaliseHost } from './hosts.js';
 import { normalise } from './normalise.js';
 
 export const falcon = {
@@ -26,4 +28,6 @@ export const falcon = {
   regionOf: ({ cloud }) => cloud ?? 'us-1',
   isConsoleLink,
   normalise,
+  normaliseHost,
+  createAdapter,
 };

@@ -1,4 +1,5 @@
 import { credentialSchema, plainField, secretField } from '../credentialSchema.js';
+import { createAdapter } from './adapter.js';
 import { isConsoleLink, REGION } from './regions.js';
 import { normalise } from './normalise.js';
 
@@ -34,4 +35,5 @@ export const guardDuty = {
   regionOf: ({ region }) => region ?? null,
   isConsoleLink,
   normalise,
+  createAdapter,
 };

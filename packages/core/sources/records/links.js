@@ -5,8 +5,8 @@ import { LIMITS } from '../limits.js';
 const HTTPS_URL = /^https:\/\/([a-z0-9.-]+)(?::443)?(?:[/?#][ -[\]-~\u00a0-\uffff]*)?$/i;
 
 /** The lower-case host of a plain https URL, else null. */
-export function httpsHostOf(url) {
-  if (typeof url !== 'string' || url.length > LIMITS.linkLength) return null;
+export function httpsHostOf(url, longest = LIMITS.linkLength) {
+  if (typeof url !== 'string' || url.length > longest) return null;
   return HTTPS_URL.exec(url)?.[1].toLowerCase() ?? null;
 }
 

@@ -9,3 +9,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-secure-store', () => require('~/storage/testing/keychains').secureStore);
+jest.mock('react-native-keychain', () => require('~/storage/testing/keychains').keychain);
+jest.mock('react-native-passkeys', () => ({ isSupported: () => true, get: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

@@ -2,11 +2,19 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import common from './en/common.json';
+import link from './en/link.json';
 import list from './en/list.json';
+import mode from './en/mode.json';
+import onCall from './en/onCall.json';
+import signIn from './en/signIn.json';
 
 const en = {
   common,
+  link,
   list,
+  mode,
+  onCall,
+  signIn,
 };
 
 export const i18n = createInstance();

@@ -3,7 +3,7 @@ import { owns } from './keys';
 
 let writable = true;
 
-function parseOrNull(text) {
+export function parseOrNull(text) {
   try {
     return JSON.parse(text);
   } catch {

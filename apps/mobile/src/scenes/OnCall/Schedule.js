@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BigButton } from '~/components/BigButton';
+import { Card } from '~/components/Card';
+import { Text } from '~/components/Text';
+
+import { Entry } from './Entry';
+import { when } from './when';
+
+const BLOCKS_AT_FIRST = 4;
+
+export function OnCallNow({ groups }) {
+  const { t } = useTranslation('onCall');
+  const linesOf = ({ onCall }) =>
+    onCall.length === 0
+      ? [t('now.nobody')]
+      : onCall.map(({ displayName: name, until }) => t('now.person', { name, when: when(until) }));
+
+  return (
+    <Card title={t('now.title')} testID="on-call-now">
+      {groups.length === 0 ? <Text tone="muted">{t('now.noGroups')}</Text> : null}
+      {groups.map((group) => (
+        <Entry
+          key={group.id}
+          name={group.name}
+          badge={group.isMember && { tone: 'primary', label: t('now.mine') }}
+          lines={linesOf(group)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function MyBlocks({ blocks }) {
+  const { t } = useTranslation('onCall');
+  const [all, setAll] = useState(false);
+  const shown = all ? blocks : blocks.slice(0, BLOCKS_AT_FIRST);
+  return (
+    <Card title={t('blocks.title')} testID="on-call-blocks">
+      {blocks.length === 0 ? <Text tone="muted">{t('blocks.none')}</Text> : null}
+      {shown.map(({ id, groupName, startsAt, endsAt }) => (
+        <Entry
+          key={id}
+          name={t('blocks.span', { from: when(startsAt), to: when(endsAt) })}
+          lines={[groupName]}
+        />
+      ))}
+      {shown.length < blocks.length ? (
+        <BigButton
+          outlined
+          label={t('blocks.more', { count: blocks.length - shown.length })}
+          onPress={() => setAll(true)}
+        />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+
+import { useServerData } from '~/backend/useServerData';
+import { EmptyState } from '~/components/EmptyState';
+import { Screen } from '~/components/Screen';
+import { useSession } from '~/stores/session';
+
+import { MyDuty } from './MyDuty';
+import { Outdated } from './Outdated';
+import { Routing } from './Routing';
+import { MyBlocks, OnCallNow } from './Schedule';
+import { WebhookHealth } from './WebhookHealth';
+
+export function OnCall() {
+  const { t } = useTranslation('onCall');
+  const isAdmin = useSession((state) => state.profile?.role === 'admin');
+  const schedule = useServerData('oncall');
+  const [refreshing, setRefreshing] = useState(false);
+  const [pulls, setPulls] = useState(0);
+
+  async function refresh() {
+    setRefreshing(true);
+    await schedule.reload();
+    setPulls(pulls + 1);
+    setRefreshing(false);
+  }
+
+  if (!schedule.data) {
+    const retry = { label: t('retry'), icon: 'refresh', busy: refreshing, onPress: refresh };
+    return (
+      <Screen testID="on-call-screen">
+        {schedule.error ? (
+          <EmptyState
+            icon="cloud-off-outline"
+            tone="warning"
+            title={t('notLoaded')}
+            message={schedule.error}
+            action={{ ...retry, testID: 'on-call-retry' }}
+          />
+        ) : (
+          <EmptyState busy message={t('loading')} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} />}
+      testID="on-call-screen"
+    >
+      <Outdated of={schedule} />
+      <MyDuty schedule={schedule.data} />
+      <OnCallNow groups={schedule.data.groups} />
+      <MyBlocks blocks={schedule.data.mine} />
+      {isAdmin ? (
+        // A new key makes these load again with each pull.
+        <Fragment key={pulls}>
+          <Routing />
+          <WebhookHealth />
+        </Fragment>
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { ContainmentButtons } from './ContainmentButtons';
+export { FailureNotice } from './FailureNotice';
+export { useActionRunner } from './useActionRunner';

@@ -1,0 +1,2 @@
+export { checkOwner, checksByTyping } from './checkOwner';
+export { phraseFor } from './phrase';

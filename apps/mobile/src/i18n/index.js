@@ -1,7 +1,10 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import acting from './en/acting.json';
+import audit from './en/audit.json';
 import common from './en/common.json';
+import detail from './en/detail.json';
 import link from './en/link.json';
 import list from './en/list.json';
 import mode from './en/mode.json';
@@ -9,7 +12,10 @@ import onCall from './en/onCall.json';
 import signIn from './en/signIn.json';
 
 const en = {
+  acting,
+  audit,
   common,
+  detail,
   link,
   list,
   mode,

@@ -1,6 +1,10 @@
+import { AlertDetail } from '~/scenes/AlertDetail';
 import { AlertList } from '~/scenes/AlertList';
+import { AuditLog } from '~/scenes/AuditLog';
+import { HostDetail } from '~/scenes/HostDetail';
 import { ModeSelect } from '~/scenes/ModeSelect';
 import { OnCall } from '~/scenes/OnCall';
+import { ResourceDetail } from '~/scenes/ResourceDetail';
 import { SignIn } from '~/scenes/SignIn';
 
 /**
@@ -16,6 +20,27 @@ export const STACK = [
     options: { headerShown: false },
   },
   { name: 'SignIn', component: SignIn, title: 'signIn:title', stages: ['signIn'] },
+  {
+    name: 'AlertDetail',
+    component: AlertDetail,
+    title: 'detail:title',
+    stages: ['app'],
+    path: 'alerts/:alertId',
+  },
+  {
+    name: 'HostDetail',
+    component: HostDetail,
+    title: 'detail:host.title',
+    stages: ['app'],
+    path: 'hosts/:hostId',
+  },
+  {
+    name: 'ResourceDetail',
+    component: ResourceDetail,
+    title: 'detail:resource.title',
+    stages: ['app'],
+    path: 'resources/:resourceId',
+  },
 ];
 
 /** `when({mode, role})` hides a tab; `useBadge` is a hook that gives its count. */
@@ -34,5 +59,13 @@ export const TABS = [
     icon: 'calendar-clock',
     path: 'on-call',
     when: ({ mode }) => mode === 'org',
+  },
+  {
+    name: 'AuditLog',
+    component: AuditLog,
+    title: 'audit:title',
+    icon: 'clipboard-text-clock',
+    path: 'audit',
+    when: ({ role }) => role === 'admin',
   },
 ];

@@ -18,6 +18,13 @@ program
   .description('run the server, with the SECOPS_* variables as its settings')
   .action(lazily('./serve.js', 'serve'));
 
+program
+  .command('normalize')
+  .description("print a vendor's native records as Alerts, one a line")
+  .argument('<source>', 'E1, E2, C1 or C2')
+  .argument('[file]', "JSON Lines, an array or the vendor's envelope; standard input without it")
+  .action(lazily('./normalize.js', 'normalize'));
+
 try {
   await program.parseAsync();
 } catch (error) {

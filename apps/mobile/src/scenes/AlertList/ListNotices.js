@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '~/components/Notice';
+import { AdminNotices } from '~/containers/AdminNotices';
 import { useConnections } from '~/stores/connections';
 import { useLink } from '~/stores/link';
 import { useSession } from '~/stores/session';
@@ -19,6 +20,7 @@ export function ListNotices({ server, refresh, onShowSources }) {
       <SourceNotices onShowSources={onShowSources} />
       <OverflowNotice />
       <ServerNotice server={server} refresh={refresh} />
+      <AdminNotices />
     </View>
   );
 }

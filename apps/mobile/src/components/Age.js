@@ -31,19 +31,18 @@ function subscribe(listener) {
   };
 }
 
-function wordAge(minutes, prefix) {
+function wordAge(minutes) {
   const elapsed = moment.duration(minutes, 'minutes');
   const unit = ['days', 'hours', 'minutes'].find((name) => elapsed.as(name) >= 1);
-  if (!unit) return i18n.t(`${prefix}.now`);
-  return i18n.t(`${prefix}.${unit}`, { count: Math.floor(elapsed.as(unit)) });
+  return unit ? i18n.t(`age.${unit}`, { count: Math.floor(elapsed.as(unit)) }) : i18n.t('age.now');
 }
 
-/** "5 min ago", kept current; null without a time. `spoken` writes the unit out for a screen reader. */
-export function useAge(at, { spoken = false } = {}) {
+/** "5 min ago", kept current; null without a time. */
+export function useAge(at) {
   const minutes = useSyncExternalStore(subscribe, () =>
     at == null ? null : moment().diff(new Date(at), 'minutes'),
   );
-  return minutes === null ? null : wordAge(minutes, spoken ? 'age.spoken' : 'age');
+  return minutes === null ? null : wordAge(minutes);
 }
 
 export function Age({ at, ...props }) {

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { useLargeText, useThemedStyles } from '~/theme';
 
-import { Age, useAge } from './Age';
+import { useAge } from './Age';
 import { Icon } from './Icon';
 import { RowFrame } from './RowFrame';
 import { SeverityChip } from './SeverityChip';
@@ -25,29 +25,30 @@ export const AlertCard = memo(function AlertCard({
   const { t } = useTranslation();
   const styles = useThemedStyles(themed);
   const large = useLargeText();
-  const spokenAge = useAge(alert.detectedAt, { spoken: true });
+  const age = useAge(alert.detectedAt);
 
-  const source = sourceOf(alert.source).shortName;
+  const { shortName } = sourceOf(alert.source);
   const title = revealControls(alert.title);
-  const where = alert.hostName ?? alert.resourceName ?? alert.resourceId ?? alert.user;
-  const place = where && revealControls(where);
-  const assignee = alert.assignee && revealControls(alert.assignee);
+  const place = revealControls(
+    alert.hostName ?? alert.resourceName ?? alert.resourceId ?? alert.user,
+  );
+  const assignee = revealControls(alert.assignee?.replace(/(.)@.*/, '$1') ?? null);
   // A vendor's band can be above ours, and then it is the vendor's word that woke the analyst.
   const vendorBand = pagingSeverity(alert);
-  const ratedHigher = vendorBand !== alert.severity && {
-    source,
-    word: t(`severity.${vendorBand}`),
-  };
+  const source =
+    vendorBand === alert.severity
+      ? shortName
+      : t('card.vendorSeverity', { source: shortName, word: t(`severity.${vendorBand}`) });
 
+  // The words on the card in the order they are drawn, so that voice control finds what is seen.
   const sentence = [
     t(`severity.${alert.severityRated ? alert.severity : 'unrated'}`),
-    ratedHigher && t('card.spokenVendorSeverity', ratedHigher),
+    source,
+    age,
     title,
-    place && t('card.on', { place }),
-    t('card.from', { source }),
+    place,
     t(`status.${alert.status}`),
     assignee && t('card.assigned', { name: assignee }),
-    spokenAge,
   ];
 
   return (
@@ -61,10 +62,17 @@ export const AlertCard = memo(function AlertCard({
     >
       <View style={[styles.line, large && styles.wrapped]}>
         <SeverityChip severity={alert.severity} rated={alert.severityRated} />
-        <Text variant="caption" tone="muted" numberOfLines={1} style={!large && styles.fill}>
-          {ratedHigher ? t('card.vendorSeverity', ratedHigher) : source}
+        <Text
+          variant="caption"
+          tone="muted"
+          numberOfLines={large ? 2 : 1}
+          style={large ? styles.shrink : styles.fill}
+        >
+          {source}
         </Text>
-        <Age at={alert.detectedAt} />
+        <Text variant="caption" tone="muted">
+          {age}
+        </Text>
       </View>
       <Text variant={alert.status === 'new' ? 'label' : 'body'} numberOfLines={large ? 4 : 2}>
         {title}
@@ -73,12 +81,12 @@ export const AlertCard = memo(function AlertCard({
         <View style={[styles.detail, !large && styles.fill]}>
           {place ? <Detail icon={placeIcon(alert)} text={place} lines={large ? 2 : 1} /> : null}
         </View>
+        <StatusLabel status={alert.status} />
         {assignee ? (
           <View style={[styles.detail, !large && styles.assignee]}>
-            <Detail icon="account-arrow-left-outline" text={assignee.split('@')[0]} lines={1} />
+            <Detail icon="account-circle" text={assignee} lines={1} />
           </View>
         ) : null}
-        <StatusLabel status={alert.status} />
       </View>
     </RowFrame>
   );

@@ -22,6 +22,7 @@ export function BigButton({
   const fill = outlined ? { borderColor: text } : { borderColor: solid, backgroundColor: solid };
   return (
     <Touchable
+      aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       style={[styles.button, fill, style]}

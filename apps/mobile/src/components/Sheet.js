@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme, useThemedStyles } from '~/theme';
 
+import { useHeaderBottom } from './headerBottom';
 import { IconAction, IconInk } from './IconAction';
 import { Overlay } from './Overlay';
 import { moveReaderTo } from './screenReader';
@@ -25,13 +26,14 @@ function OpenSheet({ title, onClose, footer, testID, children }) {
   const styles = useThemedStyles(themed);
   const { space } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const bannerBottom = useHeaderBottom(({ y, banner }) => (banner ? y : 0));
   const heading = useRef(null);
 
   return (
     <Overlay label={title} onClose={onClose} onShow={() => moveReaderTo(heading.current)}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}
+        style={[styles.backdrop, { paddingTop: bannerBottom || insets.top + space.xl }]}
       >
         <Animated.View
           entering={RISE}

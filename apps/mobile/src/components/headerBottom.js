@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** Where the header ends and a page begins, which keyboard avoidance needs to know. */
-export const useHeaderBottom = create(() => ({ y: 0 }));
+/** Where the header ends, for keyboard avoidance. A sheet does not cover a header with a `banner`. */
+export const useHeaderBottom = create(() => ({ y: 0, banner: false }));

@@ -20,7 +20,7 @@ export function Header({ navigation, options, back }) {
   const { style: titleSize, ...titleCap } = cappedText(type.title, TITLE_GROWTH);
 
   const measure = ({ nativeEvent: { layout } }) =>
-    layout.height > 0 && useHeaderBottom.setState({ y: layout.height });
+    layout.height > 0 && useHeaderBottom.setState({ y: layout.height, banner: demo });
 
   return (
     <View onLayout={measure} style={[styles.header, { paddingTop: top }]}>

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TEXT_ZOOM } from './textZoom';
 import { themes } from './themes';
@@ -21,10 +21,12 @@ export function useThemedStyles(factory) {
   return sheets.get(factory);
 }
 
+export const LargeTextContext = createContext(false);
+
+export const isLargeText = (fontScale) => fontScale * TEXT_ZOOM >= LARGE_TEXT;
+
 /** True when text is large enough that things set side by side should stack. */
-export function useLargeText() {
-  return useWindowDimensions().fontScale * TEXT_ZOOM >= LARGE_TEXT;
-}
+export const useLargeText = () => useContext(LargeTextContext);
 
 /** Text props for bars of fixed width, whose labels grow with the user's text size only so far. */
 export function cappedText({ fontFamily, fontSize, lineHeight }, cap) {

@@ -19,7 +19,7 @@ describe('a row', () => {
       alerts: [makeSummary({ title: 'LSASS dump', detectedAt: twoHoursAgo(), ...fields })],
     });
     expect(rows()[0]).toHaveAccessibleName(
-      'Critical, LSASS dump, on fin-ws-1, from Falcon, New, assigned to ana@example.com, 2 hours ago',
+      'Critical, Falcon, 2 hours ago, LSASS dump, fin-ws-1, New, ana is assigned',
     );
   });
 
@@ -30,7 +30,7 @@ describe('a row', () => {
         makeSummary({ nativeId: 'b', score: null }),
       ],
     });
-    expect(rows()[0]).toHaveTextContent(/Medium.*Falcon: High/);
+    expect(rows()[0]).toHaveTextContent(/Medium.*Falcon says High/);
     expect(rows()[1]).toHaveTextContent(/Unrated/);
   });
 
@@ -103,12 +103,12 @@ describe('freshness', () => {
       connectionTo('C2', { problem, lastSyncedAt: twoHoursAgo() }),
     ];
     await showList({ connections });
-    expect(screen.getByText('GuardDuty (Main): throttled')).toBeVisible();
+    expect(screen.getByText('GuardDuty · Main: throttled')).toBeVisible();
     expect(screen.getByText('3 records could not be read')).toBeVisible();
 
     await press('alert-list-freshness');
     expect(screen.getByTestId('alert-list-source-C2')).toHaveTextContent(
-      /Throttled.*slow down\. Last synced 2 h ago/,
+      /Throttled.*slow down\. Last synced 2 hours ago/,
     );
   });
 
@@ -202,6 +202,6 @@ describe('selecting', () => {
       expect(report.getByText(words)).toBeOnTheScreen();
     }
     await fireEvent.press(report.getByRole('button', { name: 'Done' }));
-    expect(screen.getByText('2 selected')).toBeVisible();
+    expect(screen.getByRole('heading', { name: '2 selected' })).toBeVisible();
   });
 });

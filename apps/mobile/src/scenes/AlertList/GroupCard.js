@@ -26,14 +26,9 @@ export function GroupCard({ group, open, selectedIds, ...props }) {
   const label = revealControls(group.label);
   const source = sourceOf(group.source).shortName;
   const fresh = unacknowledged ? t('group.new', { count: unacknowledged }) : t('group.noneNew');
-  const sentence = t('group.spoken', {
-    count: alerts.length,
-    label,
-    severity: t(`severity.${worst.severity}`),
-    source,
-    fresh,
-    age: useAge(detectedAt, { spoken: true }),
-  });
+  const size = t('count', { count: alerts.length });
+  const severity = t(`severity.${worst.severityRated ? worst.severity : 'unrated'}`);
+  const sentence = [severity, source, useAge(detectedAt), label, size, fresh].join(', ');
 
   return (
     <>
@@ -58,7 +53,7 @@ export function GroupCard({ group, open, selectedIds, ...props }) {
         <View style={styles.line}>
           <Icon name="layers-triple-outline" size={16} />
           <Text variant="captionStrong" style={styles.grow}>
-            {t('count', { count: alerts.length })}
+            {size}
           </Text>
           <Text variant="captionStrong" tone={unacknowledged ? 'primary' : 'muted'}>
             {fresh}

@@ -1,7 +1,7 @@
 import { SEVERITIES } from '@secops/core/alerts/severity.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Icon } from '~/components/Icon';
 import { SEVERITY_ICONS } from '~/components/SeverityChip';
@@ -21,8 +21,8 @@ export const SeverityStrip = memo(function SeverityStrip() {
   const { open, unacknowledged, total } = useOpenCounts();
   const known = useLink((state) => state.loaded) || total > 0;
   const chosen = useFilters((state) => state.filter.severities);
-  return (
-    <View role="group" aria-label={t('strip.label')} style={[styles.strip, large && styles.wrap]}>
+  const tiles = (
+    <View role="group" aria-label={t('strip.label')} style={styles.strip}>
       {SEVERITIES.map((severity) => (
         <Tile
           key={severity}
@@ -33,6 +33,12 @@ export const SeverityStrip = memo(function SeverityStrip() {
         />
       ))}
     </View>
+  );
+  if (!large) return tiles;
+  return (
+    <ScrollView horizontal contentContainerStyle={styles.scroller}>
+      {tiles}
+    </ScrollView>
   );
 });
 
@@ -49,13 +55,14 @@ const Tile = memo(function Tile({ severity, open, fresh, selected }) {
   const short = (count) =>
     count < 1000 ? count : t('strip.thousands', { amount: Math.floor(count / 1000) });
   const word = t(`severity.${severity}`);
-  const spoken = t(fresh ? 'strip.spokenNew' : 'strip.spoken', { severity: word, open, fresh });
+  const total = open === null ? '–' : short(open);
+  const news = fresh > 0 ? t('strip.new', { amount: short(fresh) }) : null;
 
   return (
     <Touchable
       role="checkbox"
       aria-checked={selected}
-      aria-label={open === null ? word : spoken}
+      aria-label={[`${total} ${word}`, news].filter(Boolean).join(', ')}
       onPress={() => useFilters.getState().toggle('severities', severity)}
       style={[
         styles.tile,
@@ -69,15 +76,15 @@ const Tile = memo(function Tile({ severity, open, fresh, selected }) {
       <View style={styles.figure}>
         <Icon name={SEVERITY_ICONS[severity]} size={16} color={loud.color} />
         <Text variant="heading" style={loud}>
-          {open === null ? '–' : short(open)}
+          {total}
         </Text>
       </View>
       <Text variant="micro" style={alarming && quiet}>
         {word}
       </Text>
-      {fresh > 0 ? (
+      {news ? (
         <Text variant="micro" style={quiet}>
-          {t('strip.new', { amount: short(fresh) })}
+          {news}
         </Text>
       ) : null}
       {selected ? (
@@ -91,7 +98,7 @@ const Tile = memo(function Tile({ severity, open, fresh, selected }) {
 
 const themed = ({ colors, space }) => ({
   strip: { flexDirection: 'row', gap: 6, paddingHorizontal: space.m, paddingTop: space.s },
-  wrap: { flexWrap: 'wrap', paddingBottom: space.s },
+  scroller: { paddingBottom: space.s },
   tile: {
     flexGrow: 1,
     flexBasis: 0,
@@ -103,7 +110,7 @@ const themed = ({ colors, space }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
-  wideTile: { flexBasis: '30%' },
+  wideTile: { flexBasis: 'auto', paddingHorizontal: space.m },
   selected: { borderColor: colors.onSurface },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   tick: {

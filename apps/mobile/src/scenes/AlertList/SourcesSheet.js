@@ -1,5 +1,4 @@
 import { revealControls } from '@secops/core/alerts/safeText.js';
-import { sourceOf } from '@secops/core/sources/registry.js';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +11,7 @@ import { useConnections } from '~/stores/connections';
 import { useLink } from '~/stores/link';
 import { useThemedStyles } from '~/theme';
 
-import { healthOf, isCutOff, isFailing } from './freshness';
+import { healthOf, isCutOff, isFailing, nameOf } from './freshness';
 import { useConnectAction } from './useConnectAction';
 import { useLastSync } from './useLastSync';
 
@@ -62,13 +61,12 @@ export function SourcesSheet({ refresh, onClose }) {
 function ConnectionLine({ connection }) {
   const { t } = useTranslation('list');
   const styles = useThemedStyles(themed);
-  const { source, label, problem, retryAt, unreadableCount } = connection;
+  const { source, problem, retryAt, unreadableCount } = connection;
   const lastSync = useLastSync(connection.lastSyncedAt);
   const cutOff = useLink(isCutOff);
   // Good health on record says nothing about now, once the device is out of touch.
   const health = cutOff && !isFailing(connection) ? 'unknown' : healthOf(connection);
   const { icon, tone } = LOOKS[health];
-  const { name } = sourceOf(source);
   const notes = [
     revealControls(problem?.message),
     lastSync,
@@ -79,7 +77,7 @@ function ConnectionLine({ connection }) {
     <View accessible style={styles.line} testID={`alert-list-source-${source}`}>
       <Icon name={icon} tone={tone} size={24} />
       <View style={styles.words}>
-        <Text variant="label">{label.includes(name) ? label : `${name} · ${label}`}</Text>
+        <Text variant="label">{nameOf(connection)}</Text>
         <Text variant="captionStrong" tone={tone}>
           {t(`freshness.state.${health}`)}
         </Text>

@@ -15,7 +15,7 @@ export const isCutOff = ({ online, stale, problem }) => !online || (stale && pro
 
 export function nameOf({ source, label }) {
   const { shortName } = sourceOf(source);
-  return label.includes(shortName) ? label : `${shortName} (${label})`;
+  return label.includes(shortName) ? label : `${shortName} · ${label}`;
 }
 
 /** The list's trustworthiness in one word: offline, stale, failing, syncing, none, live or polled. */

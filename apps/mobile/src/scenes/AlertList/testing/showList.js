@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { act } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { setBackend } from '~/backend/current';
@@ -28,7 +29,7 @@ export const connectionTo = (source, fields) => ({
 });
 
 /** The Alert List over the given state, with `backend` standing in for the session's. */
-export function showList({
+export async function showList({
   alerts = [],
   connections = [connectionTo('E1')],
   link,
@@ -43,10 +44,12 @@ export function showList({
   useConnections.setState({ connections });
   useLink.setState({ ...useLink.getInitialState(), loaded: true, stale: false, ...link });
   setBackend(backend ?? {});
-  return renderInApp(
+  await renderInApp(
     <Tab.Navigator screenOptions={{ header: (props) => <Header {...props} /> }}>
       <Tab.Screen name="AlertList" component={AlertList} />
       <Tab.Screen name="Connections" component={Connections} />
     </Tab.Navigator>,
   );
+  // The list finishes its first layout a frame later.
+  await act(() => new Promise(globalThis.requestAnimationFrame));
 }

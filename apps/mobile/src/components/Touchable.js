@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 
 import { useThemedStyles } from '~/theme';
 
@@ -9,6 +9,7 @@ export function Touchable({ style, disabled, ...props }) {
     <Pressable
       role="button"
       disabled={disabled}
+      {...(Platform.OS === 'web' && !disabled && spaceKeyFor(props))}
       {...props}
       style={({ pressed }) => [
         styles.target,
@@ -18,6 +19,18 @@ export function Touchable({ style, disabled, ...props }) {
       ]}
     />
   );
+}
+
+// react-native-web lets the space bar press only a button, not a checkbox, radio button or tab.
+function spaceKeyFor({ role = 'button', onPress }) {
+  if (role === 'button') return null;
+  return {
+    onKeyDown(event) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress?.(event);
+    },
+  };
 }
 
 const themed = ({ target }) => ({

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { sourceOf } from '@secops/core/sources/registry.js';
 import { useTranslation } from 'react-i18next';
 
-import { useServerData } from '~/backend/useServerData';
+import { useServerData } from '~/hooks/useServerData';
 import { Notice } from '~/components/Notice';
 import { useSession } from '~/stores/session';
 

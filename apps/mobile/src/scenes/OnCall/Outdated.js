@@ -10,7 +10,7 @@ export function Outdated({ of: { data, error, reload } }) {
     <Notice
       tone="warning"
       title={t(data ? 'outdated' : 'notLoaded')}
-      message={error}
+      message={error.message}
       action={{ label: t('retry'), onPress: reload }}
     />
   );

@@ -1,7 +1,7 @@
 import { sourceOf } from '@secops/core/sources/registry.js';
 import { useTranslation } from 'react-i18next';
 
-import { useServerData } from '~/backend/useServerData';
+import { useServerData } from '~/hooks/useServerData';
 import { Card } from '~/components/Card';
 import { Text } from '~/components/Text';
 

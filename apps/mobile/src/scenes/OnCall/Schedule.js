@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BigButton } from '~/components/BigButton';
 import { Card } from '~/components/Card';
 import { Text } from '~/components/Text';
+import { Unfolding } from '~/components/Unfolding';
 
 import { Entry } from './Entry';
 import { when } from './when';
@@ -34,25 +33,20 @@ export function OnCallNow({ groups }) {
 
 export function MyBlocks({ blocks }) {
   const { t } = useTranslation('onCall');
-  const [all, setAll] = useState(false);
-  const shown = all ? blocks : blocks.slice(0, BLOCKS_AT_FIRST);
   return (
     <Card title={t('blocks.title')} testID="on-call-blocks">
       {blocks.length === 0 ? <Text tone="muted">{t('blocks.none')}</Text> : null}
-      {shown.map(({ id, groupName, startsAt, endsAt }) => (
-        <Entry
-          key={id}
-          name={t('blocks.span', { from: when(startsAt), to: when(endsAt) })}
-          lines={[groupName]}
-        />
-      ))}
-      {shown.length < blocks.length ? (
-        <BigButton
-          outlined
-          label={t('blocks.more', { count: blocks.length - shown.length })}
-          onPress={() => setAll(true)}
-        />
-      ) : null}
+      <Unfolding
+        items={blocks}
+        first={BLOCKS_AT_FIRST}
+        renderItem={({ id, groupName, startsAt, endsAt }) => (
+          <Entry
+            key={id}
+            name={t('blocks.span', { from: when(startsAt), to: when(endsAt) })}
+            lines={[groupName]}
+          />
+        )}
+      />
     </Card>
   );
 }

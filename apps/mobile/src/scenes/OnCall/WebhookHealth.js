@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServerData } from '~/backend/useServerData';
+import { useServerData } from '~/hooks/useServerData';
 import { Card } from '~/components/Card';
 import { Text } from '~/components/Text';
 

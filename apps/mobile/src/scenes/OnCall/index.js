@@ -1,10 +1,10 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 
-import { useServerData } from '~/backend/useServerData';
 import { EmptyState } from '~/components/EmptyState';
 import { Screen } from '~/components/Screen';
+import { usePullToRefresh } from '~/hooks/usePullToRefresh';
+import { useServerData } from '~/hooks/useServerData';
 import { useSession } from '~/stores/session';
 
 import { MyDuty } from './MyDuty';
@@ -17,18 +17,14 @@ export function OnCall() {
   const { t } = useTranslation('onCall');
   const isAdmin = useSession((state) => state.profile?.role === 'admin');
   const schedule = useServerData('oncall');
-  const [refreshing, setRefreshing] = useState(false);
   const [pulls, setPulls] = useState(0);
-
-  async function refresh() {
-    setRefreshing(true);
-    await schedule.reload();
+  const refreshControl = usePullToRefresh(() => {
     setPulls(pulls + 1);
-    setRefreshing(false);
-  }
+    return schedule.reload();
+  });
 
   if (!schedule.data) {
-    const retry = { label: t('retry'), icon: 'refresh', busy: refreshing, onPress: refresh };
+    const retry = { label: t('retry'), icon: 'refresh', onPress: schedule.reload };
     return (
       <Screen testID="on-call-screen">
         {schedule.error ? (
@@ -36,7 +32,7 @@ export function OnCall() {
             icon="cloud-off-outline"
             tone="warning"
             title={t('notLoaded')}
-            message={schedule.error}
+            message={schedule.error.message}
             action={{ ...retry, testID: 'on-call-retry' }}
           />
         ) : (
@@ -47,10 +43,7 @@ export function OnCall() {
   }
 
   return (
-    <Screen
-      refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} />}
-      testID="on-call-screen"
-    >
+    <Screen refreshControl={refreshControl} testID="on-call-screen">
       <Outdated of={schedule} />
       <MyDuty schedule={schedule.data} />
       <OnCallNow groups={schedule.data.groups} />

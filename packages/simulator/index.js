@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { systemClock } from '#core/clock.js';
 import { createControl } from './control/control.js';
 import { createFaults } from './control/faults.js';
@@ -14,7 +15,9 @@ export async function startSimulator({ port = 0, clock = systemClock, stateFile 
   const parts = { world, faults: createFaults(clock), log: createRequestLog(clock) };
   const control = createControl(parts);
   const answerControl = createControlRoutes(control);
-  const answerVendor = createDispatcher(parts);
+  const closing = new AbortController();
+  setMaxListeners(0, closing.signal);
+  const answerVendor = createDispatcher({ ...parts, closing: closing.signal });
 
   const server = await listen({
     port,
@@ -25,11 +28,14 @@ export async function startSimulator({ port = 0, clock = systemClock, stateFile 
     throw error;
   });
 
-  let closing;
+  let closed;
   return {
     url: server.url,
     credentials: structuredClone(CREDENTIALS),
     control,
-    close: () => (closing ??= server.close().then(world.close)),
+    close() {
+      closing.abort();
+      return (closed ??= server.close().then(world.close));
+    },
   };
 }

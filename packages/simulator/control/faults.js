@@ -9,10 +9,10 @@ export function createFaults(clock) {
     return lastId;
   }
 
-  /** Uses up and returns the first fault of one of `types` that is due for this request. */
-  function take({ source, route }, types) {
+  /** Uses up and returns the faults of `types` that are due for this request, `most` at most. */
+  function take({ source, route }, types, most = 1) {
     faults = faults.filter((fault) => fault.times !== 0 && fault.endsAt > clock.now());
-    let due = null;
+    const due = [];
     for (const fault of faults) {
       const applies =
         types.includes(fault.type) &&
@@ -20,9 +20,9 @@ export function createFaults(clock) {
         (fault.route ?? route) === route;
       if (!applies) continue;
       if (fault.skip > 0) fault.skip -= 1;
-      else due ??= fault;
+      else if (due.length < most) due.push(fault);
     }
-    if (due && due.times !== 'always') due.times -= 1;
+    for (const fault of due) if (fault.times !== 'always') fault.times -= 1;
     return due;
   }
 

@@ -18,13 +18,15 @@ const DEFAULT_RETRY_AFTER_MS = 1000;
 const GARBAGE = '<html><body><h1>Gateway maintenance</h1>';
 
 /** Answers a request to a vendor host, through whatever faults are due. */
-export function createDispatcher({ world, faults, log }) {
+export function createDispatcher({ world, faults, log, closing }) {
   async function answerThroughFaults(api, request, handle) {
-    await request.takeFault('callback')?.run();
+    for (const callback of faults.take(request, ['callback'], Infinity)) await callback.run();
     const delay = request.takeFault('delay');
-    if (delay && delay.when !== 'after') await world.clock.sleep(delay.ms, request.signal);
+    // A vendor does not notice a client giving up, so a delayed write still lands, late.
+    if (delay && delay.when !== 'after') await world.clock.sleep(delay.ms, closing);
+    if (closing.aborted) return null;
 
-    const fault = faults.take(request, REPLACES_REPLY);
+    const [fault] = faults.take(request, REPLACES_REPLY);
     const reply = !fault || fault.when === 'after' ? handle() : null;
     if (delay?.when === 'after') await world.clock.sleep(delay.ms, request.signal);
     return fault ? faultyReply(api, fault, request) : reply;
@@ -72,7 +74,7 @@ export function createDispatcher({ world, faults, log }) {
       params,
       route: route?.name ?? 'unknown',
       settings: world.settings.of(source),
-      takeFault: (type) => faults.take(request, [type]),
+      takeFault: (type) => faults.take(request, [type])[0],
     };
     const entry = log.add(request);
 

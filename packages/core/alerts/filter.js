@@ -68,8 +68,8 @@ export function differences(filter, other = DEFAULT_FILTER) {
 }
 
 /** A remembered filter may name a connection that is gone, which would hide everything unseen. */
-export function withKnownConnections(filter, connections) {
-  const known = filter.connectionIds.filter((id) => connections.some((one) => one.id === id));
+export function withKnownConnections(filter, knownIds) {
+  const known = filter.connectionIds.filter((id) => knownIds.includes(id));
   return known.length === filter.connectionIds.length
     ? filter
     : { ...filter, connectionIds: known };

@@ -58,6 +58,6 @@ test('a choice toggled twice leaves no difference', () => {
 
 test('a connection that is gone stops narrowing the list', () => {
   const filter = { ...DEFAULT_FILTER, connectionIds: ['gone', 'eu'] };
-  assert.deepEqual(withKnownConnections(filter, [{ id: 'eu' }]).connectionIds, ['eu']);
+  assert.deepEqual(withKnownConnections(filter, ['eu']).connectionIds, ['eu']);
   assert.equal(withKnownConnections(DEFAULT_FILTER, []), DEFAULT_FILTER);
 });

@@ -31,6 +31,10 @@ function subscribe(listener) {
   };
 }
 
+/** The start of the current minute in ms, for what must be judged again as time passes. */
+export const useMinute = () =>
+  useSyncExternalStore(subscribe, () => moment().startOf('minute').valueOf());
+
 function wordAge(minutes) {
   const elapsed = moment.duration(minutes, 'minutes');
   const unit = ['days', 'hours', 'minutes'].find((name) => elapsed.as(name) >= 1);

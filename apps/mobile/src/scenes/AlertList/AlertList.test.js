@@ -87,6 +87,7 @@ describe('an empty list', () => {
     ['keys are refused', { source: { status: 'auth_failed' } }, 'Alerts may be missing'],
     ['a source is unreachable', { source: { status: 'unreachable' } }, 'Alerts may be missing'],
     ['a source is throttled', { source: throttled }, 'Alerts may be missing'],
+    ['polling has stopped', { source: { lastSyncedAt: twoHoursAgo() } }, 'Alerts may be missing'],
     ['a record was unreadable', { source: { unreadableCount: 1 } }, 'Alerts may be missing'],
     ['alerts did not fit', { link: { truncated: true } }, 'Alerts may be missing'],
   ])('when %s', async (_, { source, ...state }, words) => {

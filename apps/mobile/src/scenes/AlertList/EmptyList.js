@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '~/components/EmptyState';
-import { useConnections } from '~/stores/connections';
 import { useFilters } from '~/stores/filters';
 import { useLink } from '~/stores/link';
 
 import { emptyReason } from './freshness';
+import { useConnectionHealth } from './useConnectionHealth';
 import { useConnectAction } from './useConnectAction';
 import { useOpenCounts } from './useOpenCounts';
 
 export function EmptyList({ view, refresh, onShowSources }) {
   const { t } = useTranslation('list');
   const link = useLink();
-  const connections = useConnections((state) => state.connections);
+  const connections = useConnectionHealth();
   const showAllOpen = useFilters((state) => state.showAllOpen);
   const connect = useConnectAction();
   const { total } = useOpenCounts();

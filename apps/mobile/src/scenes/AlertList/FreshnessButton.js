@@ -5,11 +5,12 @@ import { useAge } from '~/components/Age';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { Touchable } from '~/components/Touchable';
-import { useConnections } from '~/stores/connections';
 import { useLink } from '~/stores/link';
+import { useSession } from '~/stores/session';
 import { cappedText, useAppTheme, useThemedStyles } from '~/theme';
 
 import { isFailing, overallFreshness } from './freshness';
+import { useConnectionHealth } from './useConnectionHealth';
 
 const GROWTH = 1.3;
 
@@ -29,10 +30,12 @@ export function FreshnessButton({ onPress }) {
   const styles = useThemedStyles(themed);
   const { colors, tones, type } = useAppTheme();
   const link = useLink();
-  const connections = useConnections((state) => state.connections);
+  const connections = useConnectionHealth();
   const age = useAge(link.lastSyncedAt);
 
-  const freshness = overallFreshness(link, connections);
+  // A phone that polls for itself can be minutes behind, which "Live" would hide.
+  const polling = useSession((state) => state.mode === 'personal');
+  const freshness = overallFreshness({ ...link, live: link.live && !polling }, connections);
   const { icon, warns } = LOOKS[freshness];
   const count = connections.filter(isFailing).length;
   const state = freshness === 'polled' ? age : t(`freshness.${freshness}`, { count });

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { Notice } from '~/components/Notice';
 import { AdminNotices } from '~/containers/AdminNotices';
-import { useConnections } from '~/stores/connections';
 import { useLink } from '~/stores/link';
 import { useSession } from '~/stores/session';
 import { useThemedStyles } from '~/theme';
 
-import { healthOf, isCutOff, isFailing, nameOf } from './freshness';
+import { isCutOff, isFailing, nameOf } from './freshness';
+import { useConnectionHealth } from './useConnectionHealth';
 import { useLastSync } from './useLastSync';
 
 /** Everything that makes the list less than the whole truth, worst first. */
@@ -44,7 +44,7 @@ function LinkNotice({ refresh }) {
 
 function SourceNotices({ onShowSources }) {
   const { t } = useTranslation('list');
-  const connections = useConnections((state) => state.connections);
+  const connections = useConnectionHealth();
   const online = useLink((state) => state.online);
   // Without a network every source is unreachable, and the offline notice has said so.
   const failing = online ? connections.filter(isFailing) : [];
@@ -58,7 +58,7 @@ function SourceNotices({ onShowSources }) {
       ? {
           title: t('notice.oneDown', {
             name: names(failing),
-            state: t(`freshness.state.${healthOf(failing[0])}`),
+            state: t(`freshness.state.${failing[0].health}`),
           }),
           message: `${t('notice.missing')} ${lastSync}`,
         }

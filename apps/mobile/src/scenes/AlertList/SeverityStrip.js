@@ -110,7 +110,7 @@ const themed = ({ colors, space }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
-  wideTile: { flexBasis: 'auto', paddingHorizontal: space.m },
+  wideTile: { flexBasis: 'auto', paddingHorizontal: 6 },
   selected: { borderColor: colors.onSurface },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   tick: {

@@ -7,11 +7,11 @@ import { BigButton } from '~/components/BigButton';
 import { Icon } from '~/components/Icon';
 import { Sheet } from '~/components/Sheet';
 import { Text } from '~/components/Text';
-import { useConnections } from '~/stores/connections';
 import { useLink } from '~/stores/link';
 import { useThemedStyles } from '~/theme';
 
-import { healthOf, isCutOff, isFailing, nameOf } from './freshness';
+import { isCutOff, isFailing, nameOf } from './freshness';
+import { useConnectionHealth } from './useConnectionHealth';
 import { useConnectAction } from './useConnectAction';
 import { useLastSync } from './useLastSync';
 
@@ -19,6 +19,7 @@ const LOOKS = {
   ok: { icon: 'check-circle', tone: 'success' },
   waiting: { icon: 'progress-clock', tone: 'muted' },
   unknown: { icon: 'help-circle-outline', tone: 'muted' },
+  overdue: { icon: 'clock-alert-outline', tone: 'danger' },
   throttled: { icon: 'speedometer-slow', tone: 'warning' },
   auth_failed: { icon: 'key-alert', tone: 'danger' },
   unreachable: { icon: 'cloud-off-outline', tone: 'danger' },
@@ -27,7 +28,7 @@ const LOOKS = {
 /** How fresh each connection's alerts are, and why not. */
 export function SourcesSheet({ refresh, onClose }) {
   const { t } = useTranslation('list');
-  const connections = useConnections((state) => state.connections);
+  const connections = useConnectionHealth();
   const connect = useConnectAction();
   const needsWork = connections.length === 0 || connections.some(isFailing);
 
@@ -65,7 +66,7 @@ function ConnectionLine({ connection }) {
   const lastSync = useLastSync(connection.lastSyncedAt);
   const cutOff = useLink(isCutOff);
   // Good health on record says nothing about now, once the device is out of touch.
-  const health = cutOff && !isFailing(connection) ? 'unknown' : healthOf(connection);
+  const health = cutOff && !isFailing(connection) ? 'unknown' : connection.health;
   const { icon, tone } = LOOKS[health];
   const notes = [
     revealControls(problem?.message),

@@ -1,14 +1,18 @@
 import { sourceOf } from '@secops/core/sources/registry.js';
 
-/** ok, waiting (for its first sync), auth_failed, throttled or unreachable. */
-export function healthOf({ status, problem, lastSyncedAt }) {
+// Polling can stop without a word, as when the server's disk is too full to record the failure.
+const OVERDUE_MS = 20 * 60_000;
+
+/** ok, waiting (for its first sync), auth_failed, throttled, unreachable or, given `now`, overdue. */
+export function healthOf({ status, problem, lastSyncedAt }, now) {
   if (status === 'auth_failed') return 'auth_failed';
   if (problem?.kind === 'throttled') return 'throttled';
   if (status === 'unreachable' || problem) return 'unreachable';
-  return lastSyncedAt ? 'ok' : 'waiting';
+  if (!lastSyncedAt) return 'waiting';
+  return now !== null && now - Date.parse(lastSyncedAt) > OVERDUE_MS ? 'overdue' : 'ok';
 }
 
-export const isFailing = (connection) => !['ok', 'waiting'].includes(healthOf(connection));
+export const isFailing = ({ health }) => health !== 'ok' && health !== 'waiting';
 
 /** Whether the device has lost touch. A full disk is a problem too, but the list is still true. */
 export const isCutOff = ({ online, stale, problem }) => !online || (stale && problem !== null);
@@ -23,7 +27,7 @@ export function overallFreshness(link, connections) {
   if (!link.online) return 'offline';
   if (isCutOff(link)) return 'stale';
   if (connections.some(isFailing)) return 'failing';
-  if (link.stale || connections.some((one) => healthOf(one) === 'waiting')) return 'syncing';
+  if (link.stale || connections.some(({ health }) => health === 'waiting')) return 'syncing';
   if (connections.length === 0) return 'none';
   return link.live ? 'live' : 'polled';
 }

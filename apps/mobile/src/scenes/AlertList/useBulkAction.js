@@ -1,4 +1,5 @@
 import { sourceOf } from '@secops/core/sources/registry.js';
+import { isDestructive } from '@secops/core/triage/permissions.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,8 @@ export function useBulkAction(selection) {
 
   async function send(alerts, request) {
     if (alerts.length === 0) return [];
-    setProgress({ done: 0, total: alerts.length });
+    // Nothing is under way while the confirmation is open.
+    if (!isDestructive(request, { bulk: true })) setProgress({ done: 0, total: alerts.length });
     const ids = alerts.map((alert) => alert.id);
     const outcome = await runner.actOnMany(ids, request, { onProgress: setProgress });
     setProgress(null);

@@ -2,6 +2,7 @@ import { differences, filterAlerts, withKnownConnections } from '@secops/core/al
 import { searchAlerts } from '@secops/core/alerts/search.js';
 import { inOrder, newestFirst } from '@secops/core/alerts/sort.js';
 import { useDeferredValue, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useAlerts } from '~/stores/alerts';
 import { useConnections } from '~/stores/connections';
@@ -13,8 +14,8 @@ import { useServerMatches } from './useServerMatches';
 /** The stored filter, less any connection that no longer exists. */
 export function useFilter() {
   const stored = useFilters((state) => state.filter);
-  const connections = useConnections((state) => state.connections);
-  return useMemo(() => withKnownConnections(stored, connections), [stored, connections]);
+  const ids = useConnections(useShallow(({ connections }) => connections.map(({ id }) => id)));
+  return useMemo(() => withKnownConnections(stored, ids), [stored, ids]);
 }
 
 /** The alerts that pass the filter and the search, in the chosen order. */

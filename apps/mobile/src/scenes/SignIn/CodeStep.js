@@ -6,7 +6,7 @@ import { BigButton } from '~/components/BigButton';
 import { Card } from '~/components/Card';
 import { FormField } from '~/components/FormField';
 
-export function CodeStep({ flow: { account, busy, failure, withCode } }) {
+export function CodeStep({ flow: { account, busy, failure, withCode, onEdit } }) {
   const { t } = useTranslation('signIn');
   const { control, handleSubmit } = useForm({ defaultValues: { code: '' } });
   const submit = handleSubmit(({ code }) => withCode(code));
@@ -16,7 +16,7 @@ export function CodeStep({ flow: { account, busy, failure, withCode } }) {
       <FormField
         control={control}
         name="code"
-        rules={{ validate: (text) => isOtp(text) || t('code.invalid') }}
+        rules={{ validate: (text) => isOtp(text) || t('code.invalid'), onChange: onEdit }}
         error={failure?.field === 'code' ? failure.message : null}
         label={t('code.label')}
         hint={t('code.hint', { email: account.email })}

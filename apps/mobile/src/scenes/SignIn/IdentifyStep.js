@@ -28,7 +28,7 @@ export function IdentifyStep({ form: { control, handleSubmit, setFocus }, flow }
         <FormField
           control={control}
           name="server"
-          rules={{ validate: checkServer }}
+          rules={{ validate: checkServer, onChange: flow.onEdit }}
           label={t('server.label')}
           hint={t('server.hint')}
           placeholder={t('server.example')}
@@ -42,7 +42,7 @@ export function IdentifyStep({ form: { control, handleSubmit, setFocus }, flow }
       <FormField
         control={control}
         name="email"
-        rules={{ validate: (text) => isEmail(text) || t('email.invalid') }}
+        rules={{ validate: (text) => isEmail(text) || t('email.invalid'), onChange: flow.onEdit }}
         label={t('email.label')}
         placeholder={t('email.example')}
         inputMode="email"

@@ -39,7 +39,7 @@ export function MethodStep({ flow: { account, busy, failure, ...flow } }) {
         <FormField
           control={control}
           name="password"
-          rules={{ required: t('password.missing') }}
+          rules={{ required: t('password.missing'), onChange: flow.onEdit }}
           error={failure?.field === 'password' ? failure.message : null}
           label={t('password.label')}
           hint={t('password.hint')}

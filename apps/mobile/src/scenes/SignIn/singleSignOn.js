@@ -1,4 +1,3 @@
-import { parse } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 const RETURN_URL = 'secopsalerts://sso';
@@ -9,9 +8,8 @@ export const CLIENT = 'phone';
 /** Resolves to what `/auth/sso/callback` takes, or null if the user closed the browser. */
 export async function visitProvider({ ticket, url }) {
   const outcome = await openAuthSessionAsync(url, RETURN_URL);
-  return outcome.type === 'success'
-    ? { ticket, result: parse(outcome.url).queryParams.result }
-    : null;
+  if (outcome.type !== 'success') return null;
+  return { ticket, result: new URL(outcome.url).searchParams.get('result') };
 }
 
 /** A phone stays open while its browser signs in, so it never starts with a result in hand. */

@@ -72,6 +72,8 @@ export function useSignIn() {
       }),
     withCode: (code) => enter('code', serverUrl, (calls) => calls.withCode(ticket, code)),
     asStandIn: (url, role) => enter(role, url, () => sandboxToken(url, role)),
+    // A retry would send what was typed before the edit.
+    onEdit: () => setFailure(null),
     back() {
       setFailure(null);
       if (ticket) setTicket(null);

@@ -22,6 +22,7 @@ export function createMirror({ api, cache, head, onProfile, onAlertsChanged }) {
   let stopped = false;
   let waitingSync = null;
   let saveTimer = null;
+  let saving = null;
   let syncProblem = null;
   let saveFailed = false;
 
@@ -37,10 +38,11 @@ export function createMirror({ api, cache, head, onProfile, onAlertsChanged }) {
   async function save() {
     clearTimeout(saveTimer);
     saveTimer = null;
-    saveFailed = await cache.save().then(
+    saving = cache.save().then(
       () => false,
       () => true,
     );
+    saveFailed = await saving;
     if (!stopped) showProblem();
   }
 
@@ -156,7 +158,8 @@ export function createMirror({ api, cache, head, onProfile, onAlertsChanged }) {
     async stop() {
       stopped = true;
       await loaded;
-      if (saveTimer) await save();
+      // A save still running after this could write alerts back over a wipe.
+      await (saveTimer ? save() : saving);
     },
   };
 }

@@ -1,8 +1,10 @@
 import { summarise } from '@secops/core/alerts/summary.js';
 import { makeAlert } from '@secops/core/testing/alerts.js';
+import { eventually } from '@secops/core/testing/eventually.js';
 
 import { ORG_LIMITS } from '~/storage/cache/limits';
 import { openOrgCache } from '~/storage/cache/orgCache';
+import { disk } from '~/storage/disk';
 import { damageShard, resetDevice, watchWrites } from '~/storage/testing/device';
 import { useAlerts } from '~/stores/alerts';
 import { useLink } from '~/stores/link';
@@ -175,4 +177,19 @@ test('a sync with nothing changed writes no row and redraws none', async () => {
   await mirror.stop();
   expect(writes.names.sort()).toEqual(['secops.cache.head', 'secops.cache.state.0']);
   expect(useAlerts.getState().revision).toBe(revision);
+});
+
+test('a stop waits for the save that is running, so that a wipe comes after it', async () => {
+  const order = [];
+  const write = jest.spyOn(disk, 'write').mockImplementation(async () => {
+    await new Promise((resume) => setTimeout(resume, 100));
+    order.push('written');
+  });
+  await launch();
+  await eventually(() => write.mock.calls.length > 0);
+  await mirror.stop();
+  order.push('stopped');
+  await eventually(() => write.mock.calls.flat(3).includes('secops.cache.format'));
+  expect(order.at(-1)).toBe('stopped');
+  expect(order).toHaveLength(write.mock.calls.length + 1);
 });

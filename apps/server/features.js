@@ -1,3 +1,9 @@
+import { auth } from './auth/index.js';
+import { members } from './members/index.js';
+import { onCall } from './oncall/index.js';
+import { paging } from './paging/index.js';
+import { webhooks } from './webhooks/index.js';
+
 /**
  * The parts of the server. Each is an object with any of these:
  *
@@ -9,4 +15,4 @@
  * onChange(trx, ctx, orgId, changeSet)      inside the transaction that stores the change set
  * sealedColumns                             [{ table, column, key = ['id'], boundTo(row) }]
  */
-export const FEATURES = [];
+export const FEATURES = [webhooks, auth, members, onCall, paging];

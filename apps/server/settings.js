@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { androidApp, iosAppId } from './auth/appSettings.js';
 import { OperatorError } from './OperatorError.js';
 import {
   addressRanges,
@@ -38,13 +39,24 @@ const SETTINGS = {
   // For each member, API key or anonymous address, on each process. 0 turns the limit off.
   requestsPerMinute: ['SECOPS_REQUESTS_PER_MINUTE', wholeNumber(0, 10_000_000), '6000'],
 
+  // The phone builds that may use this server's passkeys: TEAMID.bundle.id for iOS, and for Android
+  // the package name followed by the SHA-256 fingerprints of its signing certificates.
+  iosAppId: ['SECOPS_IOS_APP', iosAppId],
+  androidApp: ['SECOPS_ANDROID_APP', androidApp],
+
   // How often each connection is polled.
   pollSeconds: ['SECOPS_POLL_SECONDS', wholeNumber(1, 3600), '30'],
+  // How far back a new connection imports closed alerts. Unset, it imports all of them.
+  importDays: ['SECOPS_IMPORT_DAYS', wholeNumber(1, 36_500)],
   // How long a closed alert is kept. 0 keeps it for ever.
   retentionDays: ['SECOPS_RETENTION_DAYS', wholeNumber(0, 36_500), '365'],
 
   // Private address ranges that webhooks may be sent to.
   webhookAllow: ['SECOPS_WEBHOOK_ALLOW', addressRanges, ''],
+  // The limit on one delivery attempt, from connecting to the last byte of the answer.
+  webhookTimeoutSeconds: ['SECOPS_WEBHOOK_TIMEOUT_SECONDS', wholeNumber(1, 120), '15'],
+  // How long a finished delivery, with its body and attempts, can be read and replayed.
+  webhookRetentionDays: ['SECOPS_WEBHOOK_RETENTION_DAYS', wholeNumber(1, 3650), '30'],
 
   // The bearer token for /metrics. Unset, there is no such route.
   metricsToken: ['SECOPS_METRICS_TOKEN', secretText],

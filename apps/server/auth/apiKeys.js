@@ -1,6 +1,6 @@
 import { hashToken, newToken } from './tokens.js';
 
-export async function createApiKey(db, ctx, member, { label, role, expiresAt = null }) {
+export async function createApiKey(db, ctx, member, { label, role }) {
   const id = ctx.newId('key');
   const token = newToken('sok');
   await db
@@ -13,7 +13,6 @@ export async function createApiKey(db, ctx, member, { label, role, expiresAt = n
       role,
       tokenHash: hashToken(token),
       createdAt: ctx.clock.now(),
-      expiresAt,
     })
     .execute();
   return { id, token };

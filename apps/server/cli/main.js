@@ -1,4 +1,4 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { OperatorError } from '../OperatorError.js';
 import { VERSION } from '../version.js';
 
@@ -19,11 +19,26 @@ program
   .action(lazily('./serve.js', 'serve'));
 
 program
+  .command('recover')
+  .description('print a one-time link that lets a locked-out admin or member back in')
+  .argument('<email>', "the member's e-mail address")
+  .action(lazily('./recover.js', 'recover'));
+
+program
   .command('normalize')
   .description("print a vendor's native records as Alerts, one a line")
   .argument('<source>', 'E1, E2, C1 or C2')
   .argument('[file]', "JSON Lines, an array or the vendor's envelope; standard input without it")
   .action(lazily('./normalize.js', 'normalize'));
+
+program
+  .command('receiver')
+  .description('receive webhooks on loopback, check their signatures, and print one a line')
+  .option('--port <number>', '0 picks a free port', '9000')
+  .addOption(new Option('--secret <whsec>', "the endpoint's secret").env('SECOPS_RECEIVER_SECRET'))
+  .option('--out <file>', 'append to this file in place of printing')
+  .option('--status <code>', 'answer with this status, to see retries', '204')
+  .action(lazily('./receiver.js', 'receiver'));
 
 try {
   await program.parseAsync();

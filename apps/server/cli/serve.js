@@ -1,4 +1,5 @@
 import { createServer } from '../createServer.js';
+import { createSetupLink } from '../members/invitations.js';
 import { readSettings } from '../settings.js';
 import { untilStopped } from './untilStopped.js';
 
@@ -9,6 +10,8 @@ export function serve() {
     console.log(
       `Listening on ${server.url}\nApp:    ${publicUrl}/app\nPortal: ${publicUrl}/portal`,
     );
+    const setupLink = await createSetupLink(server.ctx);
+    if (setupLink) console.log(`\nCreate the organisation and its first admin:\n${setupLink}`);
     return server;
   });
 }

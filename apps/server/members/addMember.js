@@ -1,9 +1,11 @@
+import { normaliseEmail } from '#core/accounts/rules.js';
+
 export async function addMember(trx, ctx, { orgId, email, displayName, role }) {
   const member = {
     id: ctx.newId('mem'),
     orgId,
-    email: email.trim().toLowerCase(),
-    displayName,
+    email: normaliseEmail(email),
+    displayName: displayName.trim(),
     role,
     createdAt: ctx.clock.now(),
   };

@@ -3,7 +3,7 @@ import { isAtLeast } from '#core/alerts/severity.js';
 
 // A group here is `{ id, name, sources, memberIds, onCallIds }`, as it stands at one moment.
 
-const ruleFor = (group, source) => group.sources.find((rule) => rule.source === source);
+export const ruleFor = (group, source) => group.sources.find((rule) => rule.source === source);
 const pagedIn = (group) => (group.onCallIds.length > 0 ? group.onCallIds : group.memberIds);
 
 /** Who is paged for an alert: each person once, however many of their groups match. */

@@ -41,32 +41,33 @@ export function up(db, engine) {
        email text not null unique check (email = lower(email)),
        display_name text not null,
        role text not null,
-       created_at bigint not null,
-       removed_at bigint
+       created_at bigint not null
      )`,
     `create index members_by_org on members (org_id)`,
 
     `create table sessions (
        id ${id} primary key,
        org_id ${id} not null references organisations (id),
-       member_id ${id} not null references members (id),
+       member_id ${id} not null references members (id) on delete cascade,
        token_hash ${id} not null unique,
+       client text not null,
+       method text,
+       address text,
        created_at bigint not null,
-       expires_at bigint not null,
-       revoked_at bigint
+       last_used_at bigint not null,
+       expires_at bigint not null
      )`,
     `create index sessions_by_member on sessions (member_id)`,
 
     `create table api_keys (
        id ${id} primary key,
        org_id ${id} not null references organisations (id),
-       member_id ${id} not null references members (id),
+       member_id ${id} not null references members (id) on delete cascade,
        label text not null,
        role text not null,
        token_hash ${id} not null unique,
        created_at bigint not null,
-       expires_at bigint,
-       revoked_at bigint
+       last_used_at bigint
      )`,
 
     `create table audit (

@@ -1,0 +1,26 @@
+import { requireSession } from '../auth/sessionGuards.js';
+import { ApiError } from '../http/ApiError.js';
+
+/** Devices that can be paged. Each belongs to a session, and lasts only as long as it does. */
+export const selectDevices = (db, orgId, now) =>
+  db
+    .selectFrom('devices')
+    .innerJoin('sessions', 'sessions.id', 'devices.sessionId')
+    .innerJoin('members', 'members.id', 'devices.memberId')
+    .selectAll('devices')
+    .select(['sessions.lastUsedAt', 'members.displayName'])
+    .where('devices.orgId', '=', orgId)
+    .where('sessions.expiresAt', '>', now);
+
+export const findDevice = (db, sessionId) =>
+  db.selectFrom('devices').selectAll().where('sessionId', '=', sessionId).executeTakeFirst();
+
+export const noDevice = () =>
+  new ApiError(409, 'no_device', 'No device is registered for pages. Sign in to the app.');
+
+export async function deviceOf(db, actor) {
+  requireSession(actor);
+  const device = await findDevice(db, actor.sessionId);
+  if (!device) throw noDevice();
+  return device;
+}

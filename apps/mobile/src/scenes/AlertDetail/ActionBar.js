@@ -43,7 +43,7 @@ export function ActionBar({ alert, actions, runner, covered, onOpenSheet }) {
   const { hosts, connectionId } = alert;
 
   return (
-    <TapGuard layout={`${actions} ${covered}`} style={styles.bar}>
+    <TapGuard layout={`${actions} ${covered} ${running}`} style={styles.bar}>
       {small.length > 0 ? (
         <View style={styles.smallRow}>
           {small.map((action) => (

@@ -1,6 +1,7 @@
 import { revealControls } from '@secops/core/alerts/safeText.js';
 import { sourceOf } from '@secops/core/sources/registry.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { CodeBlock } from '~/components/CodeBlock';
 import { FactLine } from '~/components/FactLine';
@@ -44,31 +45,41 @@ export function Essentials({ alert }) {
         />
       )}
       {command ? <CodeBlock text={command} lines={3} testID="alert-detail-command" /> : null}
-      <FactLine
-        label={t('facts.user')}
-        value={revealControls(alert.user ?? last?.user)}
-        testID="alert-detail-user"
-      />
-      <Unfolding
-        items={hosts}
-        first={2}
-        step={10}
-        renderItem={(host) => <HostLine key={host.id} listed={host} connectionId={connectionId} />}
-      />
-      {hosts.length === 0 && alert.hostName !== alert.resourceName ? (
-        <FactLine label={t('facts.host')} value={revealControls(alert.hostName)} />
-      ) : null}
-      <FactLine
-        label={t('facts.resource')}
-        value={revealControls(alert.resourceName ?? resourceId)}
-        onPress={resourceId ? () => openScreen('ResourceDetail', { resourceId }) : undefined}
-        testID="alert-detail-resource"
-      />
-      <FactLine
-        label={t('facts.assignee')}
-        value={revealControls(alert.assignee)}
-        testID="alert-detail-assignee"
-      />
+      <View style={styles.facts}>
+        <FactLine
+          label={t('facts.user')}
+          value={revealControls(alert.user ?? last?.user)}
+          testID="alert-detail-user"
+        />
+        <Unfolding
+          items={hosts}
+          first={2}
+          step={10}
+          renderItem={(host) => (
+            <HostLine key={host.id} listed={host} connectionId={connectionId} />
+          )}
+        />
+        {hosts.length === 0 && alert.hostName !== alert.resourceName ? (
+          <FactLine label={t('facts.host')} value={revealControls(alert.hostName)} />
+        ) : null}
+        <FactLine
+          label={t('facts.resource')}
+          value={revealControls(alert.resourceName ?? resourceId)}
+          onPress={resourceId ? () => openScreen('ResourceDetail', { resourceId }) : undefined}
+          testID="alert-detail-resource"
+        />
+        <FactLine
+          label={t('facts.assignee')}
+          value={revealControls(alert.assignee)}
+          testID="alert-detail-assignee"
+        />
+        <FactLine
+          label={t('facts.acknowledgedBy')}
+          value={revealControls(alert.acknowledgement?.by)}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({ facts: { gap: 2 } });

@@ -20,10 +20,10 @@ export function Facts({ alert }) {
     { label: t('facts.updated'), value: clockTime(alert.updatedAt) },
     {
       label: t('facts.acknowledged'),
-      value: acknowledgement && `${acknowledgement.by}, ${clockTime(acknowledgement.at)}`,
+      value: acknowledgement && clockTime(acknowledgement.at),
     },
     { label: t('facts.vendorStatus'), value: alert.vendorStatus },
-    { label: t('facts.rule'), value: alert.rule },
+    { label: t('facts.rule'), value: alert.rule, mono: true },
     { label: t('facts.resourceType'), value: alert.resourceType },
     ...alert.facts,
     { label: t('facts.id'), value: alert.nativeId, mono: true },

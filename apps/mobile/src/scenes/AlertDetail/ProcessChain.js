@@ -63,6 +63,6 @@ const themed = ({ colors, space, tones }) => ({
   dot: { width: DOT, height: DOT, borderRadius: DOT, borderWidth: 2, borderColor: colors.outline },
   flagged: { borderColor: tones.danger.text, backgroundColor: tones.danger.text },
   line: { flex: 1, width: 2, backgroundColor: colors.outlineVariant },
-  body: { flex: 1, gap: 2 },
+  body: { flex: 1, gap: space.xs },
   beforeNext: { paddingBottom: space.m },
 });

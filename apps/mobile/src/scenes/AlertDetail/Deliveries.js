@@ -101,5 +101,5 @@ const themed = ({ space }) => ({
     justifyContent: 'space-between',
     columnGap: space.s,
   },
-  endpoint: { flexShrink: 1 },
+  endpoint: { maxWidth: '100%' },
 });

@@ -8,17 +8,18 @@ import { StatusLabel } from '~/components/StatusLabel';
 import { Text } from '~/components/Text';
 import { VendorText } from '~/components/VendorText';
 import { useConnectionName } from '~/hooks/useConnectionName';
-import { useThemedStyles } from '~/theme';
+import { useLargeText, useThemedStyles } from '~/theme';
 
 import { Essentials } from './Essentials';
 import { severityReason } from './severityReason';
 
-const TITLE_FITS_LARGE = 56;
+const SHORT_TITLE = 56;
 
 /** The first screen. `row` is an Alert or its list row; `alert` is missing until it has loaded. */
 export function Headline({ row, alert }) {
   const { t } = useTranslation('detail');
   const styles = useThemedStyles(themed);
+  const large = useLargeText();
   const connection = useConnectionName(row.source, row.connectionId);
   const age = useAge(row.detectedAt);
   const repeats = alert?.occurrenceCount > 1 && t('repeats', { count: alert.occurrenceCount });
@@ -36,7 +37,7 @@ export function Headline({ row, alert }) {
       <View style={styles.naming}>
         <VendorText
           heading
-          variant={row.title.length > TITLE_FITS_LARGE ? 'heading' : 'title'}
+          variant={large || row.title.length > SHORT_TITLE ? 'heading' : 'title'}
           limit={130}
           testID="alert-detail-title"
         >

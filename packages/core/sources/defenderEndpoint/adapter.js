@@ -18,6 +18,9 @@ const OPEN = "(status eq 'new' or status eq 'inProgress' or status eq 'unknown')
 // Graph allows 150 requests a minute, so past this many alerts one listing is the cheaper way.
 const MOST_SINGLE_READS = 40;
 
+// Not documented, so a longer comment is still sent.
+const LIKELY_COMMENT_CAP = 1000;
+
 const STATUSES = new Map([
   ['new', 'new'],
   ['in_progress', 'inProgress'],
@@ -73,12 +76,21 @@ export function createAdapter({ credentials, ...options }) {
     });
   }
 
+  async function addComment(ref, comment) {
+    const json = { '@odata.type': 'microsoft.graph.security.alertComment', comment };
+    await write(`${pathOf(ref)}/comments`, 'POST', json).catch((error) => {
+      if (error.kind !== 'rejected' || comment.length <= LIKELY_COMMENT_CAP) throw error;
+      const advice = `Keep it to ${LIKELY_COMMENT_CAP} characters, your name included.`;
+      const message = `Defender refused a comment of ${comment.length} characters. ${advice}`;
+      throw new SourceError('rejected', message, { reason: 'comment_too_long' });
+    });
+  }
+
   async function act(ref, { status, assignee, comment }) {
     if (STATUSES.has(status)) {
       await setStatus(ref, status);
     } else if (comment) {
-      const json = { '@odata.type': 'microsoft.graph.security.alertComment', comment };
-      await write(`${pathOf(ref)}/comments`, 'POST', json);
+      await addComment(ref, comment);
     } else if (assignee !== undefined) {
       await write(pathOf(ref), 'PATCH', { assignedTo: assignee });
     } else {

@@ -33,10 +33,12 @@ export function listAlerts(transport, graph, { since = null, condition }) {
   let linkedFrom = null;
   let slipped = false;
   let ordered = true;
+  let probing = false;
 
   async function readPage({ bound, token, size }) {
     const from = bound || since;
-    const target = token ?? alertsQuery({ from, condition, size });
+    const top = probing ? Math.ceil(size / 2) : size;
+    const target = token ?? alertsQuery({ from, condition, size: top });
     const { records, next, vendorTime } = await graph.list(target, READ_ALERTS);
     const page = { ...readRecords(normalise, records), vendorTime };
     const times = timesOf(page.alerts, 'updatedAt');
@@ -47,8 +49,11 @@ export function listAlerts(transport, graph, { since = null, condition }) {
     slipped ||= page.alerts.some(
       ({ id, updatedAt }) => (skippedOver.get(id) ?? updatedAt) !== updatedAt,
     );
-    const hasMore = Boolean(next) || records.length >= size;
+    // A query's full first page may lack its link. A page that a link led to is believed.
+    const hasMore = Boolean(next) || (!token && records.length >= top);
     const advanced = ordered && latest > Math.max(from ?? 0, times[0]);
+    // If such a page is all one time, only a smaller one shows whether links are given at all.
+    probing = hasMore && !next && !advanced;
     const resumeFrom = ordered ? (linkedFrom ?? latest) : undefined;
 
     if (next && !advanced) {

@@ -9,7 +9,7 @@ import { fieldsOf, readText } from '../records/fields.js';
 import { SourceError } from '../SourceError.js';
 import { createClient } from './client.js';
 import { normaliseHost } from './hosts.js';
-import { DISMISSING_TAGS, normalise } from './normalise.js';
+import { DISMISSING_TAGS, hasDismissingResolution, normalise, RESOLVED_TAG } from './normalise.js';
 
 const PAGE_SIZE = 500;
 const MOST_IDS_IN_A_QUERY = 10_000;
@@ -32,7 +32,10 @@ const STATUS_ACTIONS = new Map([
   ],
 ]);
 
-function actionsFor({ status, assignee, comment }) {
+function actionsFor({ status, assignee, comment }, raw) {
+  if (status === 'resolved' && hasDismissingResolution(fieldsOf(raw))) {
+    return [...STATUS_ACTIONS.get(status), ['add_tag', RESOLVED_TAG]];
+  }
   if (STATUS_ACTIONS.has(status)) return STATUS_ACTIONS.get(status);
   if (comment) return [['append_comment', comment]];
   if (assignee === null) return [['unassign', 'true']];
@@ -101,12 +104,12 @@ export function createAdapter({ credentials, ...options }) {
     return alerts;
   }
 
-  async function act({ id }, change) {
+  async function act({ id, raw }, change) {
     await call('/alerts/entities/alerts/v3', {
       method: 'PATCH',
       json: {
         composite_ids: [splitId(id).nativeId],
-        action_parameters: actionsFor(change).map(([name, value]) => ({ name, value })),
+        action_parameters: actionsFor(change, raw).map(([name, value]) => ({ name, value })),
       },
       scope: 'Alerts: Write',
       write: true,

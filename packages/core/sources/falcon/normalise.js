@@ -9,6 +9,12 @@ import { machinesOf } from './hosts.js';
 /** The verdict tags that turn a closed alert from resolved into dismissed. */
 export const DISMISSING_TAGS = ['false_positive', 'ignored'];
 
+/** Outranks a dismissing `resolution`, which no write can change, without claiming a verdict. */
+export const RESOLVED_TAG = 'secops_resolved';
+
+export const hasDismissingResolution = (alert) =>
+  DISMISSING_TAGS.includes(alert.text('resolution')?.toLowerCase());
+
 const OWN_BANDS = ['Informational', 'Low', 'Medium', 'High', 'Critical'];
 const OWN_BAND_WIDTH = 20;
 
@@ -95,9 +101,8 @@ function statusOf(alert, vendorStatus) {
   // Tags are what a write can change, so they outrank `resolution`.
   const tags = alert.texts('tags').map((tag) => tag.toLowerCase());
   if (DISMISSING_TAGS.some((tag) => tags.includes(tag))) return 'dismissed';
-  if (tags.includes('true_positive')) return 'resolved';
-  const resolution = alert.text('resolution')?.toLowerCase();
-  return DISMISSING_TAGS.includes(resolution) ? 'dismissed' : 'resolved';
+  if (tags.includes('true_positive') || tags.includes(RESOLVED_TAG)) return 'resolved';
+  return hasDismissingResolution(alert) ? 'dismissed' : 'resolved';
 }
 
 // A lead's name is its host and time, which would make every lead a rule of its own.

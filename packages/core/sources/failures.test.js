@@ -147,6 +147,18 @@ for (const code of SOURCE_CODES) {
       assert.deepEqual([requests('token').length, requests('list').length], [2, 2]);
     });
 
+    test('a 403 retires the token, but not a new one', async (t) => {
+      const { adapter, clock, requests } = await startVendor(t, code, { permissions: [] });
+      const refusedTwice = async () => {
+        await assert.rejects(listAll(adapter));
+        await assert.rejects(listAll(adapter));
+        return requests('token').length;
+      };
+      assert.equal(await refusedTwice(), 1);
+      clock.advance(120_000);
+      assert.equal(await refusedTwice(), 2);
+    });
+
     test('a fault at the token service is an outage, not bad keys', async (t) => {
       const { adapter, fault } = await startVendor(t, code);
       fault({ type: 'status', status: 503, route: 'token' });

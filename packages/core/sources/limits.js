@@ -9,6 +9,7 @@ export const LIMITS = {
   titleLength: 1024,
   valueLength: 2048,
   linkLength: 4096,
+  commentLength: 4096,
   proseLength: 16_384,
   itemsRead: 2000,
   hosts: 50,

@@ -1,6 +1,7 @@
 import { badReply } from './failures.js';
 
 const RENEW_EARLY_MS = 2 * 60_000;
+const REGRANT_AFTER_MS = 60_000;
 const ASSUMED_LIFETIME_S = 600;
 
 /**
@@ -18,7 +19,7 @@ export function createBearer(transport, requestToken) {
     const token = body.value('access_token');
     if (typeof token !== 'string' || !/^[!-~]+$/.test(token)) throw badReply(transport);
     const lifetime = (body.number('expires_in') ?? ASSUMED_LIFETIME_S) * 1000;
-    held = { token, until: askedAt + Math.max(lifetime - RENEW_EARLY_MS, lifetime / 2) };
+    held = { token, askedAt, until: askedAt + Math.max(lifetime - RENEW_EARLY_MS, lifetime / 2) };
     return token;
   }
 
@@ -45,8 +46,11 @@ export function createBearer(transport, requestToken) {
           ...headers,
         },
       });
-      // A token carries the permissions of when it was issued, so a 403 also retires it.
-      if ((isRefusal(reply) || reply.status === 403) && held?.token === used) held = null;
+      if (held?.token !== used) return reply;
+      // A token keeps the permissions it was issued with, so a 403 retires it too; but not a new
+      // one, or a refused bulk action would flood the token service.
+      const mayBeOutdated = reply.status === 403 && clock.now() - held.askedAt > REGRANT_AFTER_MS;
+      if (isRefusal(reply) || mayBeOutdated) held = null;
       return reply;
     }
     const reply = await attempt();

@@ -171,7 +171,11 @@ function commentsOf(comments) {
   return comments
     .filter((comment) => comment.body)
     .slice(-LIMITS.comments)
-    .map(({ author, body, at }) => ({ author: name(author), body, at }));
+    .map(({ author, body, at }) => ({
+      author: name(author),
+      body: clip(body, LIMITS.commentLength),
+      at,
+    }));
 }
 
 /** A Host. One whose state the vendor cannot give has a `containmentNote` that says why. */

@@ -1,9 +1,14 @@
 const SUSPECT = /[\0\ud800-\udfff]/;
 const PAIR_OR_UNSTORABLE = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
 
+// Every string of every record is checked. The built-in is several times faster where it exists.
+const isPlain = String.prototype.isWellFormed
+  ? (text) => text.isWellFormed() && !text.includes('\0')
+  : (text) => !SUSPECT.test(text);
+
 /** Replaces NUL and lone surrogates, which PostgreSQL and UTF-8 refuse, with U+FFFD. */
 export function storable(text) {
-  if (!SUSPECT.test(text)) return text;
+  if (isPlain(text)) return text;
   return text.replace(PAIR_OR_UNSTORABLE, (match) => (match.length === 2 ? match : '\ufffd'));
 }
 

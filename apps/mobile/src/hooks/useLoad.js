@@ -8,17 +8,19 @@ const NOTHING = { data: null, error: null };
  */
 export function useLoad(read) {
   const [state, setState] = useState({ read, ...NOTHING });
-  const newest = useRef(0);
+  const turns = useRef({ asked: 0, shown: 0 });
 
   const reload = useCallback(async () => {
-    const turn = ++newest.current;
+    const turn = ++turns.current.asked;
+    let next;
     try {
-      const data = await read();
-      if (turn === newest.current) setState({ read, data, error: null });
+      next = { read, data: await read(), error: null };
     } catch (error) {
-      if (turn !== newest.current) return;
-      setState((last) => ({ read, data: last.read === read ? last.data : null, error }));
+      next = (last) => ({ read, data: last.read === read ? last.data : null, error });
     }
+    if (turn < turns.current.shown) return;
+    turns.current.shown = turn;
+    setState(next);
   }, [read]);
 
   useEffect(() => {

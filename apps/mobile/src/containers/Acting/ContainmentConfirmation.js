@@ -10,7 +10,6 @@ import { Field } from '~/components/Field';
 import { Notice } from '~/components/Notice';
 import { Text } from '~/components/Text';
 import { HostFacts } from '~/containers/HostFacts';
-import { useRole } from '~/hooks/useRole';
 import { useWatchedHost } from '~/hooks/useWatchedHost';
 
 import { Confirmation } from './Confirmation';
@@ -34,7 +33,6 @@ export function ContainmentConfirmation({ hosts, ...props }) {
 
 function HostConfirmation({ action, listed, connectionId, alert, onAnswer }) {
   const { t } = useTranslation('acting');
-  const role = useRole();
   const { host: read, fresh, settled } = useWatchedHost(connectionId, listed.id);
   const host = read ?? listed;
   const name = host.hostname ?? splitId(host.id).nativeId;
@@ -45,7 +43,7 @@ function HostConfirmation({ action, listed, connectionId, alert, onAnswer }) {
     }),
   );
 
-  const needless = fresh && !containmentActions(role, host).includes(action);
+  const needless = fresh && !containmentActions('member', host).includes(action);
   const warnings = needless ? [] : containmentWarnings({ action, host, listed, fresh, settled });
   const button = {
     ...CONTAINMENT_LOOKS[action],

@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { backend } from '~/backend/current';
 import { useLoad } from '~/hooks/useLoad';
@@ -6,6 +6,14 @@ import { useOnReconnect } from '~/hooks/useOnReconnect';
 import { useActions } from '~/stores/actions';
 import { useAlertSummary } from '~/stores/alerts';
 import { seedHosts, useHosts } from '~/stores/hosts';
+
+// A saved copy dates from when the alert was last opened, and its row from the last sync.
+function withRowState(detail, row) {
+  if (Date.parse(row.updatedAt) < Date.parse(detail.alert.updatedAt)) return detail;
+  const { status, assignee, severity, severityScore, severityRated, vendorSeverity } = row;
+  const state = { status, assignee, severity, severityScore, severityRated, vendorSeverity };
+  return { ...detail, alert: { ...detail.alert, ...state } };
+}
 
 /** An alert with its timeline, kept current. `summary` is its list row, if the device holds one. */
 export function useAlertDetail(alertId) {
@@ -40,6 +48,9 @@ export function useAlertDetail(alertId) {
     [hosts, reload],
   );
 
-  const detail = error?.code === 'not_found' ? null : data;
+  const detail = useMemo(() => {
+    if (!data || error?.code === 'not_found') return null;
+    return (data.stale || error) && summary ? withRowState(data, summary) : data;
+  }, [data, error, summary]);
   return { detail, summary, error, reload };
 }

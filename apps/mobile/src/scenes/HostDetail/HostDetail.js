@@ -25,7 +25,9 @@ import { useLink } from '~/stores/link';
 import { useThemedStyles } from '~/theme';
 
 export function HostDetail({ route }) {
-  const { hostId, connectionId } = route.params;
+  const { hostId } = route.params;
+  const row = useAlerts((state) => state.all().find(({ hostIds }) => hostIds.includes(hostId)));
+  const connectionId = route.params.connectionId ?? row?.connectionId;
   const { t } = useTranslation('detail');
   const styles = useThemedStyles(themed);
   const runner = useActionRunner();
@@ -33,7 +35,7 @@ export function HostDetail({ route }) {
   const online = useLink((state) => state.online);
   const { host, fresh, settled, error, reload } = useWatchedHost(connectionId, hostId);
   const alerts = useMachineAlerts({ hostId });
-  const listedName = useAlerts((state) => state.all().find((a) => a.hostId === hostId)?.hostName);
+  const listedName = row?.hostId === hostId ? row.hostName : null;
   const refresh = () => Promise.all([reload(), alerts.reload()]);
   const refreshControl = usePullToRefresh(refresh);
 

@@ -78,6 +78,20 @@ test('pages are new queries of at most 1,000, and say where to resume', async (t
   assert.match(queries, /top\W+1000/);
 });
 
+test('filters name only properties that Graph can filter on', async (t) => {
+  const { connect, gateway, clock } = await start(t);
+  const named = new Set();
+  function fetch(url, init) {
+    const filter = new URL(url).searchParams.get('$filter') ?? '';
+    for (const [, property] of filter.matchAll(/(\w+) (?:eq|ge) /g)) named.add(property);
+    return gateway(url, init);
+  }
+  const adapter = connect({ fetch });
+  await listAll(adapter, clock.now());
+  await adapter.listOpenIds();
+  assert.deepEqual([...named], ['serviceSource', 'lastUpdateDateTime', 'status']);
+});
+
 test('a full page without a link is not taken for the last', async (t) => {
   const { connectThrough, put } = await start(t);
   const alerts = put(1050, { spanMs: HOUR });

@@ -5,4 +5,3 @@ export { launchBrowser, newPhone, openPhone } from './browser.js';
 export { skip } from './requirements.js';
 export { startSandbox } from './sandbox.js';
 export { storedOnDevice } from './storage.js';
-export { startOrganisation } from './organisation.js';

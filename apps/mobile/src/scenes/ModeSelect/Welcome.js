@@ -41,6 +41,7 @@ const themed = ({ colors, space }) => ({
   },
   words: { color: colors.onHeader, textAlign: 'center' },
   sources: {
+    maxWidth: 280,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -40,16 +40,19 @@ export function MyDuty({ schedule }) {
   const styles = useThemedStyles(themed);
   const { duty, detail } = describe(schedule, t);
   const { tone, icon } = LOOKS[duty];
-  const { solid, onSolid } = useAppTheme().tones[tone];
+  const { tones, dark } = useAppTheme();
+  const { solid, onSolid, soft, text } = tones[tone];
+  // The dark theme's solid fills are too bright for a block this size at night.
+  const [fill, ink] = dark ? [soft, text] : [solid, onSolid];
   const large = useLargeText();
   return (
-    <View accessible style={[styles.banner, { backgroundColor: solid }]} testID="on-call-duty">
-      {large ? null : <Icon name={icon} size={36} color={onSolid} />}
+    <View accessible style={[styles.banner, { backgroundColor: fill }]} testID="on-call-duty">
+      {large ? null : <Icon name={icon} size={36} color={ink} />}
       <View style={styles.fill}>
-        <Text variant="title" style={{ color: onSolid }}>
+        <Text variant="title" style={{ color: ink }}>
           {t(`duty.${duty}`)}
         </Text>
-        <Text style={{ color: onSolid }}>{detail}</Text>
+        <Text style={{ color: ink }}>{detail}</Text>
       </View>
     </View>
   );

@@ -14,7 +14,7 @@ export function OnCallNow({ groups }) {
   const linesOf = ({ onCall }) =>
     onCall.length === 0
       ? [t('now.nobody')]
-      : onCall.map(({ displayName: name, until }) => t('now.person', { name, when: when(until) }));
+      : onCall.map(({ displayName: name, until }) => t('until', { name, when: when(until) }));
 
   return (
     <Card title={t('now.title')} testID="on-call-now">
@@ -42,8 +42,8 @@ export function MyBlocks({ blocks }) {
         renderItem={({ id, groupName, startsAt, endsAt }) => (
           <Entry
             key={id}
-            name={t('blocks.span', { from: when(startsAt), to: when(endsAt) })}
-            lines={[groupName]}
+            name={t('blocks.from', { when: when(startsAt) })}
+            lines={[t('until', { name: groupName, when: when(endsAt) })]}
           />
         )}
       />

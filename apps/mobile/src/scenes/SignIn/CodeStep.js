@@ -6,7 +6,7 @@ import { BigButton } from '~/components/BigButton';
 import { Card } from '~/components/Card';
 import { FormField } from '~/components/FormField';
 
-export function CodeStep({ flow: { account, busy, failure, withCode, onEdit } }) {
+export function CodeStep({ flow: { busy, failure, withCode, onEdit } }) {
   const { t } = useTranslation('signIn');
   const { control, handleSubmit } = useForm({ defaultValues: { code: '' } });
   const submit = handleSubmit(({ code }) => withCode(code));
@@ -19,7 +19,7 @@ export function CodeStep({ flow: { account, busy, failure, withCode, onEdit } })
         rules={{ validate: (text) => isOtp(text) || t('code.invalid'), onChange: onEdit }}
         error={failure?.field === 'code' ? failure.message : null}
         label={t('code.label')}
-        hint={t('code.hint', { email: account.email })}
+        hint={t('code.hint')}
         mono
         autoFocus
         selectTextOnFocus

@@ -16,7 +16,8 @@ async function askForPasskey(options) {
 export function signInCalls(serverUrl) {
   const api = createServerApi(serverUrl);
   const post = (path, json) => replyTo(api.post(path, { json }));
-  const finishSso = async (answer) => (await post('auth/sso/callback', answer)).token;
+  const finishSso = async ({ ticket, result }) =>
+    (await post('auth/sso/callback', { ticket, result })).token;
 
   return {
     async methodsFor(email) {
@@ -32,7 +33,10 @@ export function signInCalls(serverUrl) {
     },
 
     async withSso(email) {
-      const answer = await visitProvider(await post('auth/sso/start', { email, client: CLIENT }));
+      const answer = await visitProvider(
+        await post('auth/sso/start', { email, client: CLIENT }),
+        email,
+      );
       return answer && finishSso(answer);
     },
     finishSso,

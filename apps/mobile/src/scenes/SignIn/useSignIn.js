@@ -47,7 +47,12 @@ export function useSignIn() {
 
   const resume = useEffectEvent(() => {
     const answer = takeProviderResult();
-    if (answer) enter('sso', fixedServerUrl(), (calls) => calls.finishSso(answer));
+    if (!answer) return;
+    // A result works once, so a retry goes back to the provider.
+    const unspent = [answer];
+    enter('sso', fixedServerUrl(), (calls) =>
+      unspent.pop() ? calls.finishSso(answer) : calls.withSso(answer.email),
+    );
   });
   useEffect(() => resume(), []);
 

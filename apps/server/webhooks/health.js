@@ -2,9 +2,19 @@ import { DAY, HOUR, MINUTE, SECOND } from './retryPolicy.js';
 
 const DOWN_AFTER_EVENTS = 10;
 const DOWN_AFTER = MINUTE;
+const LONG_DOWN = HOUR;
 const FIRST_PROBE = 5 * SECOND;
 const PROBE_EVERY = MINUTE;
 const DISABLE_AFTER = 5 * DAY;
+
+export const UNTRIED = {
+  failingSince: null,
+  down: false,
+  throttledUntil: null,
+  lastSuccessAt: null,
+  lastFailureAt: null,
+  lastError: null,
+};
 
 /**
  * Tells an endpoint that is down from events that it refuses. `stored` is what `snapshot` last
@@ -33,7 +43,7 @@ export function trackHealth(stored) {
     const overtaken = delivery.attempts > 0 && lastSuccessAt > delivery.queuedAt;
     if (!result.connected || !overtaken) {
       failingSince ??= now;
-      if (!down) failedEvents.add(delivery.id);
+      if (!down) failedEvents.add(delivery.eventId);
       const lasting = now - failingSince >= DOWN_AFTER;
       down ||=
         failedEvents.size >= DOWN_AFTER_EVENTS ||
@@ -53,6 +63,7 @@ export function trackHealth(stored) {
     observe: (delivery, result, pauseMs, now) =>
       result.error === null ? succeeded(now) : failed(delivery, result, pauseMs, now),
     isDown: () => down,
+    isLongDown: (now) => down && now - failingSince >= LONG_DOWN,
     nextProbeAt: () => nextProbeAt,
     throttledUntil: () => throttledUntil ?? 0,
     snapshot: () => ({

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { healthWord, trackHealth } from './health.js';
+import { healthWord, trackHealth, UNTRIED } from './health.js';
 import { DAY, HOUR, MINUTE } from './retryPolicy.js';
 
 const OK = { error: null, status: 200, connected: true };
@@ -8,17 +8,10 @@ const REFUSED = { error: 'refused', status: 500, connected: true };
 const UNREACHABLE = { error: 'unreachable', status: null, connected: false };
 
 function start() {
-  const health = trackHealth({
-    failingSince: null,
-    down: false,
-    throttledUntil: null,
-    lastSuccessAt: null,
-    lastFailureAt: null,
-    lastError: null,
-  });
+  const health = trackHealth(UNTRIED);
   const events = new Map();
   function attempt(id, result, now, pauseMs = 0) {
-    const event = events.get(id) ?? { id, attempts: 0, queuedAt: now };
+    const event = events.get(id) ?? { eventId: id, attempts: 0, queuedAt: now };
     events.set(id, { ...event, attempts: event.attempts + 1 });
     return health.observe(event, result, pauseMs, now);
   }

@@ -13,7 +13,7 @@ const MAX_BODY_BYTES = 16 * 1024 * 1024;
 export async function startReceiver(options = {}) {
   const { port = 0, secrets = [], keep = 1000, tls, now = Date.now } = options;
   const { onDelivery = () => {}, respond = () => 204 } = options;
-  const keys = secrets.map(signingKey);
+  const trusted = new Set(secrets);
   const deliveries = [];
 
   async function receive(request, body, response) {
@@ -21,7 +21,8 @@ export async function startReceiver(options = {}) {
     const delivery = {
       id: headers['webhook-id'] ?? null,
       type: headers['webhook-event-type'] ?? null,
-      verified: keys.length > 0 ? verify(keys, headers, body, now()) : null,
+      verified:
+        trusted.size > 0 ? verify([...trusted].map(signingKey), headers, body, now()) : null,
       receivedAt: new Date(now()).toISOString(),
       path: request.url,
       headers,
@@ -54,7 +55,7 @@ export async function startReceiver(options = {}) {
   return {
     url: `${tls ? 'https' : 'http'}://127.0.0.1:${server.address().port}/`,
     deliveries,
-    trust: (secret) => void keys.push(signingKey(secret)),
+    trust: (secret) => void trusted.add(secret),
     close: () =>
       new Promise((resolve) => {
         server.close(() => resolve());

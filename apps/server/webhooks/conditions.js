@@ -1,0 +1,22 @@
+// Pieces of SQL that the webhook queries share.
+import { sql } from 'kysely';
+
+// A literal, because a partial index is not matched against a bound value.
+export const PENDING = sql.lit('pending');
+
+/** `column in values`, bound as one value so that the statement is prepared once. */
+export function among({ engine }, column, values) {
+  return engine === 'postgres'
+    ? sql`${sql.ref(column)} in (select unnest(${values}::text[]))`
+    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/**
+ * The same test as `column = value`, hidden from the query planner. Neither engine has statistics
+ * for a backlog that has just arrived, and would scan an endpoint's index in place of a key.
+ */
+export const unindexed = (column, value) => sql`${sql.ref(column)} || '' = ${value}`;
+
+/** Narrows a query on deliveries to these events of one endpoint, found by primary key. */
+export const ofEvents = (ctx, endpointId, eventIds) => (query) =>
+  query.where(among(ctx, 'eventId', eventIds)).where(unindexed('endpointId', endpointId));

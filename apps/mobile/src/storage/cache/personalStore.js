@@ -9,6 +9,11 @@ import { recordText } from './recordText';
 import { createRowTable, manageRows } from './rows';
 import { createTable } from './table';
 
+// A page of an import touches nearly every shard, so pages are saved several at a time. That is
+// safe because the change that ends a poll, and moves its cursor, is never held back.
+const PAGE_SIZE = 50;
+const MAX_UNSAVED_ALERTS = 2_000;
+
 const TIMELINE_CODEC = {
   encode: (timeline) => [...timeline.values()],
   decode: (entries) => new Map(entries.map((entry) => [entry.id, entry])),
@@ -41,6 +46,7 @@ export async function openPersonalStore({ limits = PERSONAL_LIMITS, onCommit, on
   const cache = await openDeviceCache(tables, { ahead: ['notices'] });
   let rows;
   let missingRows = false;
+  let unsavedAlerts = 0;
 
   function readAgainOnNextSweep(id) {
     const entry = ledger.get(id);
@@ -114,6 +120,10 @@ export async function openPersonalStore({ limits = PERSONAL_LIMITS, onCommit, on
     trimAudit();
 
     onCommit?.(changes, { items: changed.filter(({ id }) => rows.get(id)), removed });
+    const pageSize = changes.alerts?.length ?? 0;
+    unsavedAlerts += pageSize;
+    if (pageSize >= PAGE_SIZE && unsavedAlerts < MAX_UNSAVED_ALERTS) return;
+    unsavedAlerts = 0;
     await save();
   }
 

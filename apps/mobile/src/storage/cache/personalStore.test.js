@@ -95,6 +95,13 @@ describe('under the engine', () => {
     expect(room).toBeGreaterThan(10);
   });
 
+  test('a large import is whole on disk when the poll ends, without a save for each page', async () => {
+    const writes = watchWrites();
+    await imported(Array.from({ length: 1000 }, (_, index) => alert(`a${index}`)));
+    expect(writes.names.filter((name) => name === 'secops.cache.rows.0')).toHaveLength(2);
+    expect((await open()).summaries()).toHaveLength(1000);
+  });
+
   test('a notice that was confirmed is not given again after a restart', async () => {
     const { store, poll } = await imported([]);
     setVendor([alert('new')]);

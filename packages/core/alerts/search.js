@@ -1,7 +1,8 @@
 // Summaries are never changed in place, so each one's text is worked out once.
 const texts = new WeakMap();
 
-function textOf(alert) {
+/** Everything that a search looks in, in lower case. The server stores the same text. */
+export function searchText(alert) {
   let text = texts.get(alert);
   if (text === undefined) {
     const { title, rule, hostName, user, resourceName, resourceId, assignee, id } = alert;
@@ -36,12 +37,12 @@ export function searchAlerts(alerts, query) {
   const terms = searchTerms(query);
   if (terms.length === 0) return alerts;
   return alerts.filter((alert) => {
-    const text = textOf(alert);
+    const text = searchText(alert);
     return terms.every((term) => text.includes(term));
   });
 }
 
 /** Does the first search's extra work ahead of time. */
 export function prepareSearch(alerts) {
-  for (const alert of alerts) textOf(alert);
+  for (const alert of alerts) searchText(alert);
 }

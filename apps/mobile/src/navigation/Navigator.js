@@ -8,6 +8,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSession } from '~/stores/session';
 import { useAppTheme } from '~/theme';
 
+import { FocusFence } from './FocusFence';
 import { Header } from './Header';
 import { createLinking } from './linking';
 import { navigationRef, openHeldScreen } from './links';
@@ -19,9 +20,17 @@ import { TabBar } from './TabBar';
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
 
-const header = (props) => <Header {...props} />;
+const header = (props) => (
+  <FocusFence>
+    <Header {...props} />
+  </FocusFence>
+);
 const tabBar = (props) => <TabBar {...props} />;
-const screenLayout = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+const screenLayout = ({ children }) => (
+  <FocusFence>
+    <ScreenBoundary>{children}</ScreenBoundary>
+  </FocusFence>
+);
 
 export function Navigator() {
   const { t } = useTranslation();

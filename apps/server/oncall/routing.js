@@ -12,7 +12,7 @@ export function recipientsOf(groups, source, severity) {
     const rule = ruleFor(group, source);
     return rule && isAtLeast(severity, rule.minSeverity);
   });
-  return [...new Set(matching.flatMap(pagedIn))];
+  return new Set(matching.flatMap(pagedIn));
 }
 
 const WARNINGS = {

@@ -12,15 +12,11 @@ export const selectDevices = (db, orgId, now) =>
     .where('devices.orgId', '=', orgId)
     .where('sessions.expiresAt', '>', now);
 
-export const findDevice = (db, sessionId) =>
-  db.selectFrom('devices').selectAll().where('sessionId', '=', sessionId).executeTakeFirst();
-
 export const noDevice = () =>
   new ApiError(409, 'no_device', 'No device is registered for pages. Sign in to the app.');
 
-export async function deviceOf(db, actor) {
+export function deviceOf(db, actor) {
   requireSession(actor);
-  const device = await findDevice(db, actor.sessionId);
-  if (!device) throw noDevice();
-  return device;
+  const query = db.selectFrom('devices').selectAll().where('sessionId', '=', actor.sessionId);
+  return query.executeTakeFirstOrThrow(noDevice);
 }

@@ -3,22 +3,29 @@ import { deviceRoutes } from './deviceRoutes.js';
 import { pageOnChange } from './onChange.js';
 import { pageRoutes } from './pageRoutes.js';
 import { releaseBundles } from './send.js';
-import { offerPages, startTransport } from './transport.js';
+import { offerOnConnect, startTransport } from './transport.js';
 
 const HOUR_MS = 60 * 60_000;
 // As long as a session can go unused, so a page outwaits any device that could still ask for it.
 const KEEP_PAGES_MS = 30 * 24 * HOUR_MS;
 
-const prunePages = ({ db, clock }) =>
-  db
+async function prunePages({ db, clock }) {
+  await db
     .deleteFrom('pages')
     .where('state', 'in', ['sent', 'dropped'])
     .where('sendAt', '<', clock.now() - KEEP_PAGES_MS)
     .execute();
+  const pagesOfSet = (eb) =>
+    eb.selectFrom('pageSets').select('pageId').whereRef('setId', '=', 'pagedAlerts.setId');
+  await db
+    .deleteFrom('pagedAlerts')
+    .where((eb) => eb.not(eb.exists(pagesOfSet)))
+    .execute();
+}
 
 export const paging = {
   onChange: pageOnChange,
-  onSocket: offerPages,
+  onSocket: offerOnConnect,
 
   routes(app, ctx) {
     deviceRoutes(app, ctx);

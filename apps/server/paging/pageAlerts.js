@@ -25,26 +25,37 @@ const listRecent = (trx, orgId, now) =>
     .where('sendAt', '>', now - STORM_WINDOW_MS)
     .execute();
 
-/** One member's new `pages`, and the `links` that put each alert on a page or in their bundle. */
+/** One member's new pages. Each call's `pageIds` gains the page or bundle that it goes on. */
 function planFor(ctx, member, calls, recent) {
   const sent = recent.filter((page) => page.state === 'sent');
   const severities = sent.map((page) => SEVERITIES[page.severityRank]);
   const { atOnce, bundled } = splitStorm(calls, severities);
-  const pageFor = (call, fields) =>
-    newPage(ctx, member, { kind: 'alert', ...headlineOf(call), ...fields });
-  const link = (page, call) => ({ orgId: member.orgId, pageId: page.id, ...headlineOf(call) });
+  const pages = [];
+  function addPage(call, fields) {
+    pages.push(newPage(ctx, member, { kind: 'alert', ...headlineOf(call), ...fields }));
+    return pages.at(-1);
+  }
 
-  const pages = atOnce.map((call) => pageFor(call));
-  const links = atOnce.map((call, index) => link(pages[index], call));
-  if (bundled.length === 0) return { pages, links };
-
+  for (const call of atOnce) call.pageIds.push(addPage(call).id);
   // Joining a bundle never puts it off, so a storm that does not end is still reported.
   let bundle = recent.find((page) => page.state === 'held');
-  if (!bundle) {
-    bundle = pageFor(bundled[0], { state: 'held', sendAt: ctx.clock.now() + BUNDLE_WAIT_MS });
-    pages.push(bundle);
+  for (const call of bundled) {
+    bundle ??= addPage(call, { state: 'held', sendAt: ctx.clock.now() + BUNDLE_WAIT_MS });
+    call.pageIds.push(bundle.id);
   }
-  return { pages, links: links.concat(bundled.map((call) => link(bundle, call))) };
+  return pages;
+}
+
+async function storeSets(trx, ctx, orgId, calls) {
+  const links = [];
+  const alerts = [];
+  for (const set of Map.groupBy(calls, (call) => call.pageIds.join()).values()) {
+    const setId = ctx.newId('set');
+    for (const pageId of set[0].pageIds) links.push({ orgId, pageId, setId });
+    for (const call of set) alerts.push({ orgId, setId, ...headlineOf(call) });
+  }
+  await insertMany(trx, 'pageSets', links);
+  await insertMany(trx, 'pagedAlerts', alerts);
 }
 
 /** Pages whoever should hear of these alert events. Returns a `page.created` event for each. */
@@ -54,30 +65,29 @@ export async function pageAlerts(trx, ctx, orgId, events) {
   const people = new Map(
     members.map(({ id, displayName, email }) => [id, { id, displayName, email }]),
   );
-  const calls = events.map(({ type, alert }) => {
+  const calls = events.flatMap(({ type, alert }) => {
     const severity = pagingSeverity(alert);
-    return { type, alert, severity, memberIds: recipientsOf(groups, alert.source, severity) };
+    const memberIds = recipientsOf(groups, alert.source, severity);
+    return memberIds.size > 0 ? { type, alert, severity, memberIds, pageIds: [] } : [];
   });
 
   const recentOf = Map.groupBy(await listRecent(trx, orgId, now), (page) => page.memberId);
-  const plans = members.map((member) => {
-    const own = calls.filter((call) => call.memberIds.includes(member.id));
+  const pages = members.flatMap((member) => {
+    const own = calls.filter((call) => call.memberIds.has(member.id));
     return planFor(ctx, member, own, recentOf.get(member.id) ?? []);
   });
-  const all = (key) => plans.flatMap((plan) => plan[key]);
-  await storePages(trx, ctx, all('pages'), members);
-  await insertMany(trx, 'pageAlerts', all('links'));
+  await storePages(trx, ctx, pages, members);
+  await storeSets(trx, ctx, orgId, calls);
 
-  return calls
-    .filter((call) => call.memberIds.length > 0)
-    .map(({ type, alert, memberIds }) => ({
-      type: 'page.created',
-      alert,
-      page: {
-        id: ctx.newId('pag'),
-        reason: type === 'alert.created' ? 'new' : 'changed',
-        recipients: memberIds.map((id) => people.get(id)),
-        createdAt: isoTime(now),
-      },
-    }));
+  const createdAt = isoTime(now);
+  return calls.map(({ type, alert, memberIds }) => ({
+    type: 'page.created',
+    alert,
+    page: {
+      id: ctx.newId('pag'),
+      reason: type === 'alert.created' ? 'new' : 'changed',
+      recipients: [...memberIds].map((id) => people.get(id)),
+      createdAt,
+    },
+  }));
 }

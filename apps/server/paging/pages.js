@@ -78,7 +78,10 @@ export async function listWaiting(db, device) {
 
 /** Reads a page's count and headline afresh from the alerts that it still stands for. */
 export async function refreshHeadline(trx, pageId) {
-  const alerts = trx.selectFrom('pageAlerts').where('pageId', '=', pageId);
+  const alerts = trx
+    .selectFrom('pageSets')
+    .innerJoin('pagedAlerts', 'pagedAlerts.setId', 'pageSets.setId')
+    .where('pageId', '=', pageId);
   const { count } = await alerts.select((eb) => eb.fn.countAll().as('count')).executeTakeFirst();
   if (count === 0) return null;
   const mostSevere = alerts.select(HEADLINE).orderBy('severityRank').orderBy('alertId').limit(1);

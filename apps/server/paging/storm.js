@@ -17,13 +17,16 @@ export function splitStorm(alerts, recentSeverities) {
   const sent = [...recentSeverities];
   const atOnce = [];
   const bundled = [];
-  for (const alert of alerts.toSorted((a, b) => rankOf(a.severity) - rankOf(b.severity))) {
-    const peers = sent.filter((severity) => isAtLeast(severity, alert.severity));
-    if (peers.length < PAGES_BEFORE_BUNDLING) {
-      atOnce.push(alert);
-      sent.push(alert.severity);
-    } else {
-      bundled.push(alert);
+  const bySeverity = Map.groupBy(alerts, (alert) => alert.severity);
+  for (const severity of SEVERITIES) {
+    let room = PAGES_BEFORE_BUNDLING - sent.filter((other) => isAtLeast(other, severity)).length;
+    for (const alert of bySeverity.get(severity) ?? []) {
+      if (room-- > 0) {
+        atOnce.push(alert);
+        sent.push(severity);
+      } else {
+        bundled.push(alert);
+      }
     }
   }
   return { atOnce, bundled };

@@ -13,15 +13,16 @@ async function dropPage(trx, ctx, id) {
 }
 
 async function withdraw(trx, ctx, orgId, matches) {
-  const selected = (query) => query.where('orgId', '=', orgId).where(matches);
+  const selected = (query) => query.where('pagedAlerts.orgId', '=', orgId).where(matches);
   const affected = await trx
-    .selectFrom('pageAlerts')
+    .selectFrom('pagedAlerts')
+    .innerJoin('pageSets', 'pageSets.setId', 'pagedAlerts.setId')
     .select('pageId')
     .distinct()
     .$call(selected)
     .execute();
   if (affected.length === 0) return;
-  await trx.deleteFrom('pageAlerts').$call(selected).execute();
+  await trx.deleteFrom('pagedAlerts').$call(selected).execute();
   for (const { pageId } of affected) {
     if (!(await refreshHeadline(trx, pageId))) await dropPage(trx, ctx, pageId);
   }

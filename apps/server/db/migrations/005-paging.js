@@ -49,6 +49,7 @@ export function up(db, engine) {
        created_at bigint not null,
        unique (org_id, token_hash)
      )`,
+    `create index devices_by_member on devices (member_id)`,
 
     // `state` is held (a bundle filling until `send_at`), sent or dropped.
     `create table pages (
@@ -71,18 +72,26 @@ export function up(db, engine) {
     `create index pages_by_state on pages (state, send_at)`,
     `create index pages_by_kind on pages (org_id, kind, state, send_at)`,
 
-    // The alerts that a page still stands for. It is dropped when none is left.
-    `create table page_alerts (
+    // The alerts that pages still stand for. Those that went on the same pages form a set, so that
+    // a storm costs one row for each alert however many people it pages.
+    `create table paged_alerts (
        org_id ${id} not null,
-       ${ownedBy('page_id', 'pages')},
        alert_id ${id} not null,
+       set_id ${id} not null,
        source text not null,
        connection_id ${id},
        severity_rank integer not null,
        title text not null,
-       primary key (page_id, alert_id)
+       primary key (org_id, alert_id, set_id)
      )`,
-    `create index page_alerts_by_alert on page_alerts (org_id, alert_id)`,
+    `create index paged_alerts_by_set on paged_alerts (set_id)`,
+    `create table page_sets (
+       org_id ${id} not null,
+       ${ownedBy('page_id', 'pages')},
+       set_id ${id} not null,
+       primary key (page_id, set_id)
+     )`,
+    `create index page_sets_by_set on page_sets (set_id)`,
 
     `create table page_receipts (
        org_id ${id} not null,

@@ -7,6 +7,9 @@ import {
 } from '@simplewebauthn/server';
 import { ApiError } from '../http/ApiError.js';
 
+// EdDSA, ES256 and RS256. The library's own list probes an experimental part of Node, which warns.
+const supportedAlgorithmIDs = [-8, -7, -257];
+
 // The library checks the rest, which differs between platforms.
 export const credentialSchema = {
   type: 'object',
@@ -56,13 +59,17 @@ export const creationOptions = ({ settings }, { email, displayName }, knownIds) 
     rpID: relyingParty(settings),
     userName: email,
     userDisplayName: displayName,
+    supportedAlgorithmIDs,
     excludeCredentials: knownIds.map((id) => ({ id })),
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
   });
 
 /** The sign-in method that a newly made credential stands for. */
 export async function readNewPasskey(ctx, challenge, response, name) {
-  const result = await check(ctx, verifyRegistrationResponse, challenge, { response });
+  const result = await check(ctx, verifyRegistrationResponse, challenge, {
+    response,
+    supportedAlgorithmIDs,
+  });
   if (!result) throw invalidPasskey();
   const { id, publicKey, counter } = result.registrationInfo.credential;
   const secret = { id, publicKey: Buffer.from(publicKey).toString('base64') };

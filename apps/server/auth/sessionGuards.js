@@ -21,6 +21,12 @@ export async function requireRecentSignIn({ db, clock }, actor) {
     );
 }
 
-/** Narrows a query to the actor's own rows, unless they are an admin. */
-export const visibleTo = (actor, column) => (query) =>
-  actor.role === 'admin' ? query : query.where(column, '=', actor.id);
+/**
+ * Narrows a query of sessions or devices to the actor's own, unless they are an admin. A lesser API key
+ * reaches none, or it could sign its maker's phone out.
+ */
+export const visibleTo = (actor, column) => (query) => {
+  if (actor.role === 'admin') return query;
+  requireSession(actor);
+  return query.where(column, '=', actor.id);
+};

@@ -2,7 +2,7 @@ import { idParams } from './schemas.js';
 
 /** A route's options: the least role that may call it, what it does, and its schemas. */
 export const route = (access, summary, schema = {}) => ({
-  config: { access },
+  config: { access, replies: { '2xx': { description: 'Done' } } },
   schema: { summary, ...schema },
 });
 

@@ -2,13 +2,18 @@ import { revealControls } from '@secops/core/alerts/safeText.js';
 import { sourceOf } from '@secops/core/sources/registry.js';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { BigButton } from '~/components/BigButton';
 import { Card } from '~/components/Card';
 import { clockTime } from '~/components/clockTime';
 import { FactLine } from '~/components/FactLine';
+import { Text } from '~/components/Text';
 import { toast } from '~/components/toast';
 import { Unfolding } from '~/components/Unfolding';
+import { VendorText } from '~/components/VendorText';
+
+const FITS_BESIDE_LABEL = 48;
 
 export function Facts({ alert }) {
   const { t } = useTranslation('detail');
@@ -36,14 +41,7 @@ export function Facts({ alert }) {
       <Unfolding
         items={facts}
         first={8}
-        renderItem={({ label, value, mono }, index) => (
-          <FactLine
-            key={index}
-            label={revealControls(label)}
-            value={revealControls(value)}
-            mono={mono}
-          />
-        )}
+        renderItem={(fact, index) => <Fact key={index} {...fact} />}
       />
       {deepLink && source.isConsoleLink(deepLink) ? (
         <BigButton
@@ -56,5 +54,19 @@ export function Facts({ alert }) {
         />
       ) : null}
     </Card>
+  );
+}
+
+function Fact({ label, value, mono }) {
+  if (value.length <= FITS_BESIDE_LABEL) {
+    return <FactLine label={revealControls(label)} value={revealControls(value)} mono={mono} />;
+  }
+  return (
+    <View>
+      <Text tone="muted">{revealControls(label)}</Text>
+      <VendorText variant={mono ? 'mono' : 'body'} limit={200}>
+        {value}
+      </VendorText>
+    </View>
   );
 }

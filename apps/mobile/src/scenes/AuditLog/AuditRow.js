@@ -46,7 +46,7 @@ export function AuditRow({ record }) {
     >
       <Card style={styles.card}>
         <View style={styles.top}>
-          <Text variant="label">{t(`common:action.${action}`, spellOut(action))}</Text>
+          <Text variant="label">{t(`action.${action}`, spellOut(action))}</Text>
           <ResultLabel result={result} label={t(`result.${result}`)} />
         </View>
         {target ? <Text numberOfLines={2}>{revealControls(target)}</Text> : null}

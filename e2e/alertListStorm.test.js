@@ -85,7 +85,7 @@ describe('the Alert List in a storm', { skip }, () => {
     const place = await scrollDown(page, 4);
 
     await sandbox.control('PATCH', vendorPath(top), { action: 'close' });
-    await page.getByRole('checkbox', { name: '0 High', exact: true }).waitFor();
+    await page.getByRole('checkbox', { name: '0 High, 0 new', exact: true }).waitFor();
     await eventually(async () => String(await onScreen(page)) === String(place));
   });
 

@@ -37,7 +37,7 @@ export const useMinute = () =>
 
 function wordAge(minutes) {
   const elapsed = moment.duration(minutes, 'minutes');
-  const unit = ['days', 'hours', 'minutes'].find((name) => elapsed.as(name) >= 1);
+  const unit = ['years', 'days', 'hours', 'minutes'].find((name) => elapsed.as(name) >= 1);
   return unit ? i18n.t(`age.${unit}`, { count: Math.floor(elapsed.as(unit)) }) : i18n.t('age.now');
 }
 

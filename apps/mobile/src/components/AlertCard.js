@@ -77,16 +77,19 @@ export const AlertCard = memo(function AlertCard({
       <Text variant={alert.status === 'new' ? 'label' : 'body'} numberOfLines={large ? 4 : 2}>
         {title}
       </Text>
-      <View style={large ? null : styles.line}>
-        <View style={[styles.detail, !large && styles.fill]}>
+      {/* With an assignee the line may wrap, so that the host is not squeezed out. */}
+      <View style={large ? null : [styles.line, assignee && styles.wrapped]}>
+        <View style={[styles.detail, styles.place]}>
           {place ? <Detail icon={placeIcon(alert)} text={place} lines={large ? 2 : 1} /> : null}
         </View>
-        <StatusLabel status={alert.status} />
-        {assignee ? (
-          <View style={[styles.detail, !large && styles.assignee]}>
-            <Detail icon="account-circle" text={assignee} lines={1} />
-          </View>
-        ) : null}
+        <View style={[large ? null : styles.line, assignee && styles.shrink]}>
+          <StatusLabel status={alert.status} />
+          {assignee ? (
+            <View style={[styles.detail, styles.shrink]}>
+              <Detail icon="account-circle" text={assignee} lines={1} />
+            </View>
+          ) : null}
+        </View>
       </View>
     </RowFrame>
   );
@@ -115,5 +118,5 @@ const themed = ({ space }) => ({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   detail: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  assignee: { maxWidth: '28%' },
+  place: { flexGrow: 1, flexShrink: 1 },
 });

@@ -79,7 +79,6 @@ function SourceNotices({ onShowSources }) {
           title={t('freshness.unreadable', {
             count: garbled.reduce((sum, { unreadableCount }) => sum + unreadableCount, 0),
           })}
-          message={t('notice.unreadable', { names: names(garbled) })}
           action={action}
           testID="alert-list-unreadable-notice"
         />

@@ -56,7 +56,7 @@ const Tile = memo(function Tile({ severity, open, fresh, selected }) {
     count < 1000 ? count : t('strip.thousands', { amount: Math.floor(count / 1000) });
   const word = t(`severity.${severity}`);
   const total = open === null ? '–' : short(open);
-  const news = fresh > 0 ? t('strip.new', { amount: short(fresh) }) : null;
+  const news = open !== null ? t('strip.new', { amount: short(fresh) }) : null;
 
   return (
     <Touchable

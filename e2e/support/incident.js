@@ -1,6 +1,7 @@
 import { buildRecord } from '#core/demo/records/build.js';
 import { sourceOf } from '#core/sources/registry.js';
 import { eventually } from '#core/testing/eventually.js';
+import { ACTIONS } from '#core/triage/requests.js';
 
 import { signInAs } from './app.js';
 
@@ -55,7 +56,9 @@ export async function confirmByTyping(page, name) {
 export const offeredActions = (page) =>
   page.getByTestId(/^action-/).evaluateAll((buttons) => buttons.map((b) => b.dataset.testid));
 
+/** What analysts did to an alert or a host, newest first. */
 export async function auditOf(sandbox, targetId) {
-  const { items } = await sandbox.api('GET', `/audit?targetId=${encodeURIComponent(targetId)}`);
+  const query = new URLSearchParams({ targetId, action: ACTIONS });
+  const { items } = await sandbox.api('GET', `/audit?${query}`);
   return items.map(({ action, result }) => `${action} ${result}`);
 }

@@ -19,6 +19,15 @@ program
   .action(lazily('./serve.js', 'serve'));
 
 program
+  .command('sandbox')
+  .description('run the server on loopback against simulated vendors, with a team to sign in as')
+  .option('--port <number>', '0 picks a free port', '8080')
+  .option('--data <folder>', 'where it keeps its data, and carries on from', '.sandbox')
+  .option('--empty', 'start with no alerts, no drip of new ones and no webhook endpoint')
+  .option('--ready-file <file>', 'after the first sync, write {url, apiKey, simulatorUrl} here')
+  .action(lazily('./sandbox.js', 'sandbox'));
+
+program
   .command('recover')
   .description('print a one-time link that lets a locked-out admin or member back in')
   .argument('<email>', "the member's e-mail address")

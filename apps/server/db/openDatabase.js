@@ -1,8 +1,11 @@
 import { join } from 'node:path';
 import { CamelCasePlugin, Kysely, sql } from 'kysely';
 import { OperatorError } from '../OperatorError.js';
+import { explainDatabaseFailure } from './failures.js';
 import { connectPostgres } from './postgres.js';
 import { connectSqlite } from './sqlite.js';
+
+const DISK_FAILURE_SHOWN_MS = 60_000;
 
 export const sqliteFileIn = (dataDir) => join(dataDir, 'secops.db');
 
@@ -30,14 +33,28 @@ function transactions(db, engine, log) {
   const snapshots =
     engine === 'postgres' ? readOnly.setIsolationLevel('repeatable read') : readOnly;
 
+  let diskFull = null;
+
+  function noteFailure(error) {
+    const failure = explainDatabaseFailure(error);
+    if (failure?.code === 'disk_full') diskFull = { ...failure, at: Date.now() };
+    throw error;
+  }
+
   return {
+    // Small writes can still fit on a full disk, so one that succeeds does not clear this.
+    recentDiskFailure: () => (Date.now() - diskFull?.at < DISK_FAILURE_SHOWN_MS ? diskFull : null),
+
     /** A write transaction. It resolves once the commit is on disk. */
     async write(work) {
       const callbacks = [];
-      const result = await db.transaction().execute((trx) => {
-        waiting.set(trx, callbacks);
-        return work(trx);
-      });
+      const result = await db
+        .transaction()
+        .execute((trx) => {
+          waiting.set(trx, callbacks);
+          return work(trx);
+        })
+        .catch(noteFailure);
       for (const callback of callbacks) {
         try {
           callback();

@@ -43,6 +43,12 @@ export async function buildApp(ctx, { certificate, turnAway }) {
   app.addHook('onResponse', async (request, reply) => {
     const fields = { req: request, res: reply, ms: reply.elapsedTime, actor: request.actor?.id };
     const routine = reply.statusCode < 400 && ['GET', 'HEAD'].includes(request.method);
+    const labels = {
+      method: request.method,
+      route: request.routeOptions.url ?? '',
+      status: reply.statusCode,
+    };
+    ctx.instruments?.requests.observe(labels, reply.elapsedTime / 1000);
     request.log[routine ? 'debug' : 'info'](fields, 'Request');
   });
 

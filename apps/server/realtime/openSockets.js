@@ -1,9 +1,10 @@
 import { Server } from 'socket.io';
+import { recheckSocket } from '../auth/accessChanges.js';
 import { authenticate } from '../auth/authenticate.js';
 import { LIMITS } from '../limits.js';
 import { repeat } from '../repeat.js';
 import { shareThroughPostgres } from './postgresAdapter.js';
-import { memberRoom, orgRoom, sessionRoom } from './rooms.js';
+import { memberRoom, orgRoom } from './rooms.js';
 
 // Catches a session that expired, or whose revocation this process did not hear of.
 const RECHECK_MS = 60_000;
@@ -15,7 +16,7 @@ async function identify(ctx, socket) {
   return typeof token === 'string' ? authenticate(ctx, token) : null;
 }
 
-/** Socket.IO on the HTTP server. Each socket joins its organisation's, member's and session's room. */
+/** Socket.IO on the HTTP server. Each socket joins its organisation's and its member's room. */
 export async function openSockets(ctx, httpServer, turnAway) {
   const io = new Server({
     transports: ['websocket'],
@@ -41,8 +42,8 @@ export async function openSockets(ctx, httpServer, turnAway) {
   });
 
   io.on('connection', (socket) => {
-    const { id, orgId, sessionId, apiKeyId } = socket.data.actor;
-    socket.join([orgRoom(orgId), memberRoom(id), sessionRoom(sessionId ?? apiKeyId)]);
+    const { id, orgId } = socket.data.actor;
+    socket.join([orgRoom(orgId), memberRoom(id)]);
     for (const feature of ctx.features) {
       (async () => feature.onSocket?.(socket, ctx))().catch((err) => {
         ctx.log.error({ err }, 'Could not set up a socket');
@@ -54,9 +55,7 @@ export async function openSockets(ctx, httpServer, turnAway) {
   const recheck = repeat(ctx, 'Checking sockets', RECHECK_MS, async (signal) => {
     for (const socket of [...io.sockets.sockets.values()]) {
       if (signal.aborted) return;
-      const actor = await identify(ctx, socket);
-      if (actor) socket.data.actor = actor;
-      else socket.disconnect(true);
+      await recheckSocket(socket, ctx);
     }
   });
   const unsubscribe = ctx.bus.subscribe('reconnected', recheck.wake);

@@ -42,12 +42,14 @@ export function up(db, engine) {
        primary key (org_id, id)
      )`,
     `create index alerts_by_change on alerts (org_id, change_number)`,
-    `create index open_alerts_by_time on alerts (org_id, detected_at, change_number)
-     where closed_at is null`,
+    `create index open_alerts_by_time on alerts (org_id, detected_at, id) where closed_at is null`,
     `create index open_alerts_by_severity
-     on alerts (org_id, severity_rank, detected_at, source, status, connection_id)
+     on alerts (org_id, severity_rank, detected_at, id, source, status, connection_id)
      where closed_at is null`,
-    `create index closed_alerts_by_time on alerts (org_id, detected_at) where closed_at is not null`,
+    `create index closed_alerts_by_time on alerts (org_id, detected_at, id)
+     where closed_at is not null`,
+    `create index closed_alerts_by_severity on alerts (org_id, severity_rank, detected_at, id)
+     where closed_at is not null`,
     `create index closed_alerts_by_age on alerts (org_id, closed_at) where closed_at is not null`,
     `create index alerts_by_host on alerts (org_id, host_id) where host_id is not null`,
     `create index alerts_with_other_hosts on alerts (org_id) where other_host_ids is not null`,
@@ -84,10 +86,10 @@ export function up(db, engine) {
     `create table timeline (
        org_id ${id} not null,
        alert_id ${id} not null,
-       id ${id} not null,
-       position bigint not null,
+       id_hash ${id} not null,
+       position ${id} not null,
        entry text not null,
-       primary key (org_id, alert_id, id)
+       primary key (org_id, alert_id, id_hash)
      )`,
 
     `create table hosts (

@@ -46,7 +46,7 @@ describe('Mode Select', { skip }, () => {
 
     await page.context().setOffline(true);
     await page.getByTestId('alert-list-strip-critical').click();
-    await alertRows(page, /New.*Falcon/)
+    await alertRows(page, /Falcon.*New/)
       .first()
       .click();
     await page.getByTestId('action-ack').click();

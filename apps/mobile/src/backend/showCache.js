@@ -8,9 +8,9 @@ import { useLink } from '~/stores/link';
 const HEAD_START_MS = 250;
 
 /** Shows a cache's first rows. Resolves when it is time to load the others. */
-export async function showHead(head) {
+export async function showHead(head, connections) {
   if (!head) return;
-  const { items, openCounts, connections, lastSyncedAt, truncated } = head;
+  const { items, openCounts, lastSyncedAt, truncated } = head;
   showConnections(connections);
   useAlerts.getState().replace(items);
   useLink.setState({ openCounts, lastSyncedAt, truncated });

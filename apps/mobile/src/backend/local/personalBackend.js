@@ -16,6 +16,13 @@ import { createVendorKeys } from './vendorKeys';
 const POLL_MS = 2 * 60_000;
 const IMPORT_DAYS = 7;
 
+const lastSyncOf = (connections) =>
+  [...connections.values()]
+    .map(({ lastSyncedAt }) => lastSyncedAt)
+    .filter(Boolean)
+    .sort()
+    .at(-1) ?? null;
+
 /** The phone polls the vendors itself. `isNew` is true when the user has just chosen this mode. */
 export async function startPersonalBackend({ actor, isNew }) {
   let stopped = false;
@@ -49,7 +56,10 @@ export async function startPersonalBackend({ actor, isNew }) {
   });
 
   async function load(head) {
-    await showHead(head);
+    await showHead(
+      head && { ...head, lastSyncedAt: lastSyncOf(connections) },
+      withoutSyncState(connections),
+    );
     await store.load();
     if (stopped) return;
     showConnections(withoutSyncState(connections));
@@ -65,11 +75,10 @@ export async function startPersonalBackend({ actor, isNew }) {
       lastCheckedAt && !problem && lastCheckedAt < watchingSince;
     const stale = watchingSince === null || all.some(isUnconfirmed);
     const staleChanged = stale !== useLink.getState().stale;
-    const syncTimes = all.map(({ lastSyncedAt }) => lastSyncedAt).filter(Boolean);
     useLink.setState({
       stale,
       live: watchingSince !== null,
-      lastSyncedAt: syncTimes.sort().at(-1) ?? null,
+      lastSyncedAt: lastSyncOf(connections),
       truncated: store.isTruncated(),
     });
     if (staleChanged) local.recheckDetails();

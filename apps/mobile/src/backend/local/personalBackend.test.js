@@ -109,6 +109,18 @@ test('a background launch polls only when asked, and repeats a notice that faile
   expect(notify.mock.calls).toEqual([[[expect.objectContaining({ title: 'While closed' })]]]);
 });
 
+test('a launch shows its first rows and its connections before the rest has loaded', async () => {
+  await simulator.raise('E1', 60, { spanMs: 3_600_000 });
+  await connect('E1');
+  await app.stop();
+  forgetMemory();
+  app = await startPersonalBackend({ actor: ACTOR });
+  expect(useLink.getState()).toMatchObject({ loaded: false, lastSyncedAt: expect.any(String) });
+  expect(connections()).toMatchObject([{ label: 'Lab E1' }]);
+  expect(rows().length).toBeGreaterThanOrEqual(20);
+  await eventually(() => rows().length === 60);
+});
+
 test('polling stops in the background and runs at once on the return', async () => {
   await connect('E1');
   setAppState('background');

@@ -129,7 +129,7 @@ export function createMirror({ api, cache, head, onProfile, onAlertsChanged }) {
   const sync = () => (waitingSync ??= step(syncNow));
 
   const loaded = step(async () => {
-    await showHead(head);
+    await showHead(head, cache.state().connections);
     await cache.load();
     if (stopped) return;
     const summaries = cache.summaries();

@@ -175,7 +175,7 @@ test('a sync with nothing changed writes no row and redraws none', async () => {
   const writes = watchWrites();
   await mirror.sync();
   await mirror.stop();
-  expect(writes.names.sort()).toEqual(['secops.cache.head', 'secops.cache.state.0']);
+  expect(writes.names).toEqual(['secops.cache.state.0']);
   expect(useAlerts.getState().revision).toBe(revision);
 });
 

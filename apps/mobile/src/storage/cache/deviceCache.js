@@ -47,10 +47,13 @@ export async function openDeviceCache(tables, { ahead = [] } = {}) {
   const existed = await upgradeCache();
   const inTurn = pLimit(1);
   const unsavedRecords = new Map();
+  const loads = {};
   let formatSaved = existed;
   let savedHead = null;
 
-  async function loadTable([name, table]) {
+  const loadOnce = (name) => (loads[name] ??= loadTable(name, tables[name]));
+
+  async function loadTable(name, table) {
     const shards = Array.from({ length: table.shardCount }, (_, shard) => shard);
     // A new cache writes its empty shards too, so that a missing one always means damage.
     if (!existed) shards.forEach(table.markChanged);
@@ -93,8 +96,9 @@ export async function openDeviceCache(tables, { ahead = [] } = {}) {
   }
 
   return {
-    async readHead() {
-      if (existed) [savedHead] = await readTexts([HEAD_KEY]);
+    /** The head, or null. It also fills `firstTable`, which must be small. */
+    async readHead(firstTable) {
+      [[savedHead]] = await Promise.all([readTexts([HEAD_KEY]), loadOnce(firstTable)]);
       const head = parseOrNull(savedHead);
       return Array.isArray(head?.items) ? head : null;
     },
@@ -102,8 +106,8 @@ export async function openDeviceCache(tables, { ahead = [] } = {}) {
     /** Fills the tables, and returns the names of those that lost a shard. */
     async load() {
       const damaged = [];
-      for (const entry of Object.entries(tables)) {
-        if (!(await loadTable(entry))) damaged.push(entry[0]);
+      for (const name of Object.keys(tables)) {
+        if (!(await loadOnce(name))) damaged.push(name);
       }
       return damaged;
     },

@@ -38,7 +38,10 @@ export async function openOrgCache(limits = ORG_LIMITS) {
 
   return {
     limits,
-    readHead: cache.readHead,
+    async readHead() {
+      const head = await cache.readHead('state');
+      return head && { ...head, ...state() };
+    },
     state,
     setState,
     apply,
@@ -73,10 +76,6 @@ export async function openOrgCache(limits = ORG_LIMITS) {
 
     forgetDetail,
 
-    save: () =>
-      cache.save(() => {
-        const { changeNumber, ...shown } = state();
-        return { ...rows.head(), ...shown };
-      }),
+    save: () => cache.save(rows.head),
   };
 }

@@ -54,7 +54,9 @@ test('at 10,000 alerts the head alone has the first rows of both orders and the 
   await saved([...manyRows(9999), row('buried', { score: 95, detectedAt: minute(-1) })]);
   const read = jest.spyOn(disk, 'read');
   const head = await (await openOrgCache()).readHead();
-  expect(read.mock.calls.flat(2)).toEqual(['secops.cache.format', 'secops.cache.head']);
+  expect(read.mock.calls.flat(2)).toEqual(
+    ['format', 'head', 'state.0'].map((name) => `secops.cache.${name}`),
+  );
   read.mockRestore();
 
   expect(head.items.length).toBeLessThanOrEqual(40);

@@ -142,7 +142,7 @@ export async function openPersonalStore({ limits = PERSONAL_LIMITS, onCommit, on
     tables: { connections, actions, hosts },
     read: (work) => memory.read(withRecords(work)),
     update,
-    readHead: cache.readHead,
+    readHead: () => cache.readHead('connections'),
     summaries: () => rows.all(),
 
     /** Some open alerts were evicted or lost, and come back with the next sweep if they fit. */

@@ -3,18 +3,10 @@ import { loadEndpoint, openTarget } from './endpoints.js';
 import { trackHealth } from './health.js';
 import { startLane } from './lane.js';
 import { nextAttemptAt, pauseFor, RETRY_WINDOW } from './retryPolicy.js';
-import { createSender } from './sender.js';
 
 // How long requests in flight get to finish at a stop. The rest are sent again later.
 const GRACE_MS = 3000;
 const GRACE_CHECK_MS = 10;
-
-export const senderFor = (ctx, guard, endpoint) =>
-  createSender({
-    target: openTarget(ctx, endpoint),
-    guard,
-    timeoutMs: ctx.settings.webhookTimeoutSeconds * 1000,
-  });
 
 function afterFailure(delivery, attempt, { endpoint, wasProbe, pauseMs, now }) {
   // Time spent paused does not count against a delivery's 24 hours.
@@ -30,8 +22,8 @@ function afterFailure(delivery, attempt, { endpoint, wasProbe, pauseMs, now }) {
 }
 
 /** Delivers to one endpoint, in the one process that holds it. Null if it has been deleted. */
-export async function startCourier(ctx, { guard, recorder }, id) {
-  const retiring = new Set();
+export async function startCourier(ctx, { senderThread, recorder }, id) {
+  const channel = senderThread.openChannel();
   // Replaced whole on a reload, so that an attempt is judged under the settings it was sent with.
   let circumstances = null;
   let disabling = null;
@@ -41,41 +33,36 @@ export async function startCourier(ctx, { guard, recorder }, id) {
     const previous = circumstances;
     const sameRun = previous?.endpoint.resumedAt === endpoint.resumedAt;
     const health = sameRun ? previous.health : trackHealth(endpoint.health);
-    circumstances = { endpoint, health, sender: senderFor(ctx, guard, endpoint) };
-    if (!previous) return;
-    const forget = () => retiring.delete(previous.sender);
-    retiring.add(previous.sender);
-    previous.sender.close().then(forget, forget);
+    const { concurrency } = endpoint.options;
+    channel.configure({ target: openTarget(ctx, endpoint), concurrency });
+    circumstances = { endpoint, health };
   }
 
   async function reload() {
     const endpoint = await loadEndpoint(ctx.db, id);
     const known = circumstances.endpoint;
-    if (!endpoint) Object.assign(known, { state: 'deleted', revision: Infinity });
-    else if (endpoint.revision > known.revision && !abandoned) adopt(endpoint);
-    else return;
+    if (abandoned || endpoint?.revision <= known.revision) return;
+    adopt(endpoint ?? { ...known, state: 'deleted', revision: Infinity });
     wakeAll();
   }
 
-  /** Sends once and gives the outcome, or null if the courier stopped first. */
-  async function attempt(delivery) {
+  /** Sends once and gives the outcome, or null if the delivery came back unsent. */
+  async function attempt(delivery, urgent) {
     const sentUnder = circumstances;
-    const { endpoint, health, sender } = sentUnder;
+    const { endpoint, health } = sentUnder;
     const wasProbe = health.isDown();
-    const at = ctx.clock.now();
-    const result = await sender.send(delivery, at);
-    if (abandoned) return null;
+    const result = await channel.send(delivery, urgent, ctx.clock.now());
+    if (!result || abandoned) return null;
 
     const now = ctx.clock.now();
     const { error } = result;
     const pauseMs = pauseFor(result, now);
     const { recovered, disable } = health.observe(delivery, result, pauseMs, now);
     if (disable && health === circumstances.health) disabling = health;
-    const made = { ...result, at };
     const next = error
-      ? afterFailure(delivery, made, { endpoint, wasProbe, pauseMs, now })
+      ? afterFailure(delivery, result, { endpoint, wasProbe, pauseMs, now })
       : { state: 'delivered' };
-    return { circumstances: sentUnder, attempt: made, error, recovered, disable, ...next };
+    return { circumstances: sentUnder, attempt: result, error, recovered, disable, ...next };
   }
 
   const isOpen = () =>
@@ -111,12 +98,13 @@ export async function startCourier(ctx, { guard, recorder }, id) {
     wake: (urgent) => lanes[urgent].wake(),
     async stop() {
       await Promise.all(lanes.map((lane) => lane.stop()));
+      channel.recall();
       const deadline = Date.now() + GRACE_MS;
       while (Date.now() < deadline && !lanes.every((lane) => lane.isIdle())) {
         await delay(GRACE_CHECK_MS);
       }
       abandoned = true;
-      await Promise.all([circumstances.sender, ...retiring].map((sender) => sender.destroy()));
+      channel.close();
     },
   };
 }

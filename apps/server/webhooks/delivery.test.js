@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { test } from 'node:test';
-import { setDefaultCACertificates } from 'node:tls';
 import { makeAlert, makeHost } from '#core/testing/alerts.js';
 import { eventually } from '#core/testing/eventually.js';
-import { onEachEngine } from '../testing/index.js';
+import { apiClient, onEachEngine, spawnServer } from '../testing/index.js';
 import { enqueue } from './outbox.js';
 import { makeCertificate, opensslMissing } from './testing/certificate.js';
 import { created, manyCreated, startRig, updated } from './testing/rig.js';
@@ -37,11 +38,18 @@ onEachEngine('delivering', (engine) => {
 
   test('a storm goes over https, each event once', { skip: opensslMissing }, async (t) => {
     const tls = makeCertificate();
-    setDefaultCACertificates([tls.cert]);
-    const { addEndpoint, emit } = await startRig(t, { engine });
+    const { addEndpoint, emit, api, org, storage, close } = await startRig(t, { engine });
     const endpoint = await addEndpoint({ tls, concurrency: 8 });
+    await api.patch(endpoint.route, { state: 'paused' });
     await emit(manyCreated(1200));
-    await endpoint.shows({ backlog: 0 });
+    await close();
+
+    const authority = join(storage.dataDir, 'authority.pem');
+    writeFileSync(authority, tls.cert);
+    const { url } = await spawnServer(t, { storage, env: { NODE_EXTRA_CA_CERTS: authority } });
+    const trusting = apiClient(url, org.admin.token);
+    await trusting.patch(endpoint.route, { state: 'enabled' });
+    await eventually(async () => (await trusting.get(endpoint.route)).body.backlog === 0);
     assert.equal(endpoint.deliveries.length, 1200);
     assert.equal(new Set(idsOf(endpoint)).size, 1200);
   });
@@ -116,6 +124,22 @@ onEachEngine('delivering', (engine) => {
     await eventually(() => hung.deliveries.length >= 3);
     assert.equal(hung.deliveries.length, 3);
     assert.equal((await hung.read()).backlog, 300);
+  });
+
+  test('a busy endpoint that asks for a pause gets nothing more', async (t) => {
+    const { addEndpoint, emit } = await startRig(t, { engine });
+    const endpoint = await addEndpoint({
+      concurrency: 1,
+      respond: (_body, response) =>
+        response
+          .writeHead(endpoint.deliveries.length > 100 ? 429 : 200, { 'retry-after': '900' })
+          .end(),
+    });
+    const witness = await addEndpoint({ concurrency: 1 });
+    await emit(manyCreated(400));
+    await witness.shows({ backlog: 0 });
+    await endpoint.shows({ health: 'throttled', backlog: 300 });
+    assert.equal(endpoint.deliveries.length, 101);
   });
 
   test('a page passes a backlog that fills every slot', async (t) => {

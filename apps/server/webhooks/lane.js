@@ -3,7 +3,8 @@ import { RETRY_WINDOW, SECOND } from './retryPolicy.js';
 
 // With the concurrency limit, these bound a lane's memory whatever the size of its backlog.
 const READ_AHEAD = 128;
-const MAX_HELD = 1024;
+const MAX_LEAD = 256;
+const MAX_HELD = 2048;
 const MAX_REMEMBERED_PROBES = 500;
 // In case a wake-up from another process is lost.
 const LONGEST_NAP = 10 * SECOND;
@@ -22,6 +23,8 @@ export function startLane(ctx, courier, urgent) {
   const probed = new Set();
   let ready = [];
   let inFlight = 0;
+  // How many deliveries the sending thread may hold beyond those it is sending. Successes earn it.
+  let lead = 0;
   let moreIsDue = false;
   let probeWasFresh = false;
   let expireBefore = null;
@@ -49,9 +52,14 @@ export function startLane(ctx, courier, urgent) {
   async function launch(delivery) {
     held.add(delivery.eventId);
     inFlight++;
-    const outcome = await courier.attempt(delivery);
+    const outcome = await courier.attempt(delivery, urgent);
     inFlight--;
-    if (outcome) settle(delivery, outcome);
+    if (!outcome) {
+      held.delete(delivery.eventId);
+      return wake();
+    }
+    settle(delivery, outcome);
+    lead = outcome.error ? 0 : Math.min(MAX_LEAD, lead + 1);
     const { health } = courier.circumstances();
     // A short outage must not fail a backlog that is old for another reason.
     expireBefore = health.isLongDown(ctx.clock.now()) ? ctx.clock.now() - RETRY_WINDOW : null;
@@ -62,7 +70,7 @@ export function startLane(ctx, courier, urgent) {
   function pump() {
     const { concurrency } = courier.circumstances().endpoint.options;
     if (stopped || !courier.isFlowing()) return putBack();
-    while (inFlight < concurrency && ready.length > 0) launch(ready.shift());
+    while (inFlight < concurrency + lead && ready.length > 0) launch(ready.shift());
   }
 
   function putBack() {

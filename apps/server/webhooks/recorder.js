@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { auditEndpoint, bringRetriesForward, ENDPOINT_CHANGED, setEndpoint } from './endpoints.js';
 import { saveOutcomes, WEBHOOKS_ACTOR } from './outcomes.js';
 
-const GATHER_MS = 25;
-const MAX_BATCH = 500;
+const GATHER_MS = 50;
+const MAX_BATCH = 1000;
 const RETRY_MS = 1000;
 
 const DISABLED_BECAUSE = {

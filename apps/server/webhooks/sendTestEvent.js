@@ -2,10 +2,10 @@ import { isoTime } from '#core/clock.js';
 import { assembleAlert } from '#core/sources/records/assemble.js';
 import { insertMany } from '../db/insertMany.js';
 import { createAddressGuard } from './addressGuard.js';
-import { senderFor } from './courier.js';
-import { findEndpoint, resumeEndpoint, reviseEndpoint } from './endpoints.js';
+import { findEndpoint, openTarget, resumeEndpoint, reviseEndpoint } from './endpoints.js';
 import { rowsOf } from './outbox.js';
 import { deliveryIdOf, saveOutcomes } from './outcomes.js';
+import { createSender } from './sender.js';
 
 // Harmless to act on: the lowest severity, and no host or resource.
 const sampleAlert = (now) =>
@@ -44,7 +44,11 @@ export async function sendTestEvent(ctx, actor, id) {
   const { bodies, deliveries } = rowsOf(ctx, event, at);
   const delivery = { ...deliveries[0], attempts: 0 };
 
-  const sender = senderFor(ctx, createAddressGuard(ctx.settings.webhookAllow), endpoint);
+  const sender = createSender({
+    target: openTarget(ctx, endpoint),
+    guard: createAddressGuard(ctx.settings.webhookAllow),
+    timeoutMs: ctx.settings.webhookTimeoutSeconds * 1000,
+  });
   const result = await sender.send({ ...delivery, body: bodies[0].body }, at);
   await sender.destroy();
 
@@ -54,7 +58,7 @@ export async function sendTestEvent(ctx, actor, id) {
     await insertMany(trx, 'webhookBodies', bodies);
     await insertMany(trx, 'webhookDeliveries', deliveries);
     await saveOutcomes(trx, ctx, current, [
-      { delivery, actor, attempt: { ...result, at }, error, state: error ? 'failed' : 'delivered' },
+      { delivery, actor, attempt: result, error, state: error ? 'failed' : 'delivered' },
     ]);
     if (!error) await resumeEndpoint(trx, ctx, current, { ...current.health, lastSuccessAt: at });
   });

@@ -31,7 +31,7 @@ export function eventHeaders({ eventId, eventType, sequence }, at) {
 
 /**
  * Signs and posts to one endpoint over connections that it keeps open. `send` never rejects: it
- * gives `{status, error, response, retryAfter, connected, durationMs}`, with error null on success.
+ * gives `{at, status, error, response, retryAfter, connected, durationMs}`; success has no error.
  */
 export function createSender({ target, guard, timeoutMs }) {
   const url = new URL(target.url);
@@ -54,7 +54,7 @@ export function createSender({ target, guard, timeoutMs }) {
       body,
     );
     return new Promise((resolve) => {
-      const exchange = new Exchange({ resolve, timeoutMs, conceal });
+      const exchange = new Exchange({ resolve, at, timeoutMs, conceal });
       pool.dispatch({ method: 'POST', path, headers, body }, exchange);
     });
   }
@@ -158,6 +158,7 @@ class Exchange {
     this.settled = true;
     clearTimeout(this.timer);
     this.options.resolve({
+      at: this.options.at,
       status: this.status,
       error,
       response: this.bytes > 0 ? this.excerpt() : null,

@@ -59,7 +59,7 @@ describe('acting on an alert', { skip }, () => {
     await page.getByTestId('confirm-typed-error').waitFor();
     assert.deepEqual(await auditOf(sandbox, finding.id), []);
 
-    await confirmByTyping(page, 'instance is querying a domain');
+    await confirmByTyping(page, 'instance is querying');
     await showing(page, 'alert-detail-status', 'Archived');
     assert.equal((await atVendor(finding)).service.archived, true);
     assert.deepEqual(await offeredActions(page), ['action-unarchive']);

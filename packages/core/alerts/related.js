@@ -57,12 +57,13 @@ export function relatedAlerts(subject, rows) {
 
 /** What the alerts on a host or a resource say about which machine it is. */
 export function machineBehind({ hostId = null, resourceId = null }, rows) {
+  // A key or a bucket is no machine, though its alerts may name one that used it.
+  const isAboutIt = (row) =>
+    hostId
+      ? row.hostIds[0] === hostId
+      : row.resourceId === resourceId && row.cloudInstanceIds.includes(resourceId.toLowerCase());
   // An alert that spans machines does not say which name belongs to which.
-  const witnesses = rows.filter(
-    (row) =>
-      row.hostIds.length <= 1 &&
-      (hostId ? row.hostIds[0] === hostId : row.resourceId === resourceId),
-  );
+  const witnesses = rows.filter((row) => row.hostIds.length <= 1 && isAboutIt(row));
   const gather = (field) => [...new Set(witnesses.flatMap((row) => row[field]))];
   return {
     hostIds: hostId ? [hostId] : [],

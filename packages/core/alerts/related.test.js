@@ -77,6 +77,17 @@ test('a host takes no identity from an alert that spans several machines', () =>
   });
 });
 
+test('a resource is linked to a machine only if it is that machine', () => {
+  const cloudInstanceIds = ['/vms/web-1'];
+  const rows = [
+    row('C1:vm', { resourceId: '/VMs/Web-1', cloudInstanceIds }),
+    row('C1:key', { resourceId: '/keys/k', cloudInstanceIds }),
+  ];
+  const linksTo = (resourceId) => linksOf(machineBehind({ resourceId }, rows), rows);
+  assert.deepEqual(linksTo('/VMs/Web-1'), { resource: ['C1:vm'], instance: ['C1:key'] });
+  assert.deepEqual(linksTo('/keys/k'), { resource: ['C1:key'] });
+});
+
 test('each indicator lists the other alerts that carry it, once and whatever the case', () => {
   const alert = { id: 'E1:a', indicators: [{ value: 'ABCD' }, { value: '192.0.2.7' }] };
   const rows = [

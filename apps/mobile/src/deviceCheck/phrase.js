@@ -1,5 +1,6 @@
-const LONGEST_WORD = 64;
-const COMFORTABLE_LENGTH = 32;
+const LONGEST = 64;
+const ENOUGH = 20;
+const SHORT_ENOUGH_WHOLE = 40;
 const WHEN_NOTHING_IS_TYPEABLE = 'confirm';
 
 const typeableWords = (text) =>
@@ -10,13 +11,11 @@ const typeableWords = (text) =>
 
 /** What to type for a name: its first few words, without characters that no keyboard has. */
 export function phraseFor(name) {
-  const [first = WHEN_NOTHING_IS_TYPEABLE, ...rest] = typeableWords(name);
-  let phrase = first.slice(0, LONGEST_WORD);
-  for (const word of rest) {
-    if (phrase.length + word.length >= COMFORTABLE_LENGTH) break;
-    phrase += ` ${word}`;
-  }
-  return phrase;
+  const whole = typeableWords(name).join(' ');
+  if (whole.length <= SHORT_ENOUGH_WHOLE) return whole || WHEN_NOTHING_IS_TYPEABLE;
+
+  const wordEnd = whole.indexOf(' ', ENOUGH);
+  return whole.slice(0, Math.min(wordEnd < 0 ? whole.length : wordEnd, LONGEST));
 }
 
 /** True for the name's phrase or the whole name, whatever the case and spacing. */

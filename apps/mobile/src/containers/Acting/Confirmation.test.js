@@ -102,6 +102,24 @@ test('acceptance 6: archiving passes one biometric check, and unarchiving needs 
   expect(authenticateAsync).toHaveBeenCalledTimes(1);
 });
 
+test('an isolation unconfirmed after 5 minutes shows as failed until the host obeys', async () => {
+  await askToIsolate();
+  session.adapter.isolate.mockResolvedValueOnce({ ref: null });
+  await tap('confirm-submit');
+  await screen.findByTestId('alert-detail-containment');
+  jest.setSystemTime(Date.now() + 5 * 60_000);
+  await act(session.track);
+  expect(screen.getByTestId('alert-detail-containment')).toHaveTextContent('Request failed');
+  expect(screen.getByTestId('action-failure')).toHaveTextContent(/may still be isolated/);
+
+  await session.adapter.isolate('E1:ws-1');
+  await pause(3000);
+  await act(session.track);
+  expect(screen.getByTestId('alert-detail-containment')).toHaveTextContent('Contained');
+  expect(screen.queryByTestId('action-failure')).toBeNull();
+  expect(screen.getByTestId('toast')).toHaveTextContent(/ws-1 is isolated/);
+});
+
 test('a cancelled check sends nothing, and the next try keeps the reason', async () => {
   authenticateAsync.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
   await askToIsolate();

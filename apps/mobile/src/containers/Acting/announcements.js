@@ -1,14 +1,13 @@
 import { revealControls } from '@secops/core/alerts/safeText.js';
-import { isPending } from '@secops/core/triage/containmentRules.js';
+import { hasReached, isPending } from '@secops/core/triage/containmentRules.js';
 
 import { onSession } from '~/backend/lifecycle';
 import { toast } from '~/components/toast';
 import { i18n } from '~/i18n';
+import { dismissFailure, recordFailure, useActions } from '~/stores/actions';
 import { useHosts } from '~/stores/hosts';
 
 const t = i18n.getFixedT(null, 'acting');
-
-const HOST_TONES = { contained: 'success', normal: 'success', failed: 'danger' };
 
 export const failureTitle = ({ action, inDoubt }) =>
   inDoubt ? t('inDoubt', { action: t(`common:action.${action}`) }) : t(`failed.${action}`);
@@ -23,12 +22,15 @@ export function announceSuccess({ action, status, assignee }) {
 const awaited = new Map();
 
 function announceHost(action, host) {
-  const state = host.containment;
   const name = revealControls(host.hostname);
-  const opposite = state === (action === 'isolate' ? 'normal' : 'contained');
-  // Ending where it began is a failure, though the state on its own looks like success.
-  const outcome = opposite ? 'failed' : state;
-  toast(t(`hostNews.${outcome}`, { name, context: action }), HOST_TONES[outcome] ?? 'neutral');
+  if (isPending(host) || hasReached(host, action)) {
+    toast(t(`hostNews.${host.containment}`, { name }), isPending(host) ? 'neutral' : 'success');
+    return;
+  }
+  // The next read of the host replaces its failed state, so the failure is kept apart from it.
+  const news = t('hostNews.failed', { name, context: action });
+  recordFailure(host.id, action, host.containmentNote ?? news);
+  toast(news, 'danger');
 }
 
 export function announceContainment(action, hostId) {
@@ -38,12 +40,22 @@ export function announceContainment(action, hostId) {
   if (isPending(host)) awaited.set(hostId, action);
 }
 
-useHosts.subscribe(({ hosts }) => {
-  for (const [hostId, action] of awaited) {
-    const host = hosts[hostId];
-    if (!host || isPending(host)) continue;
-    awaited.delete(hostId);
+function followHost(host) {
+  const action = awaited.get(host.id);
+  const failure = useActions.getState().failures[host.id];
+  if (action && !isPending(host)) {
+    awaited.delete(host.id);
     announceHost(action, host);
+  } else if (failure && hasReached(host, failure.action)) {
+    // A sleeping host has obeyed after all.
+    dismissFailure(host.id);
+    announceHost(failure.action, host);
+  }
+}
+
+useHosts.subscribe((now, before) => {
+  for (const host of Object.values(now.hosts)) {
+    if (host.containment !== before.hosts[host.id]?.containment) followHost(host);
   }
 });
 

@@ -42,7 +42,7 @@ function Loaded({ detail, outdated, onRefresh }) {
   const runner = useActionRunner();
   const actions = allowedActions(useRole(), alert);
   const [sheet, setSheet] = useState(null);
-  const linkStale = useLink((state) => state.stale || !state.online);
+  const cutOff = useLink(({ online, stale, problem }) => !online || (stale && problem !== null));
   const refreshControl = usePullToRefresh(onRefresh);
 
   const footer = actions.length > 0 && (
@@ -60,7 +60,7 @@ function Loaded({ detail, outdated, onRefresh }) {
 
   return (
     <Screen footer={footer} refreshControl={refreshControl} testID="alert-detail">
-      {detail.stale || outdated || linkStale ? <StaleNotice onRetry={onRefresh} /> : null}
+      {detail.stale || outdated || cutOff ? <StaleNotice onRetry={onRefresh} /> : null}
       <Headline row={alert} alert={alert} />
       <Description alert={alert} />
       <ProcessChain steps={alert.processChain} />

@@ -82,4 +82,4 @@ export function Essentials({ alert }) {
   );
 }
 
-const styles = StyleSheet.create({ facts: { gap: 2 } });
+const styles = StyleSheet.create({ facts: { gap: 4 } });

@@ -14,6 +14,12 @@ import { Unfolding } from '~/components/Unfolding';
 import { VendorText } from '~/components/VendorText';
 
 const FITS_BESIDE_LABEL = 48;
+const UTC_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+
+const inLocalTime = ({ label, value }) => ({
+  label,
+  value: UTC_TIME.test(value) && Date.parse(value) ? clockTime(value) : value,
+});
 
 export function Facts({ alert }) {
   const { t } = useTranslation('detail');
@@ -28,9 +34,9 @@ export function Facts({ alert }) {
       value: acknowledgement && clockTime(acknowledgement.at),
     },
     { label: t('facts.vendorStatus'), value: alert.vendorStatus },
-    { label: t('facts.rule'), value: alert.rule, mono: true },
+    { label: t('facts.rule'), value: alert.rule !== alert.title && alert.rule, mono: true },
     { label: t('facts.resourceType'), value: alert.resourceType },
-    ...alert.facts,
+    ...alert.facts.map(inLocalTime),
     { label: t('facts.id'), value: alert.nativeId, mono: true },
   ].filter(({ value }) => value);
 

@@ -1,4 +1,5 @@
 import { SEVERITIES, pagingSeverity } from '@secops/core/alerts/severity.js';
+import { newestFirst } from '@secops/core/alerts/sort.js';
 import { isOpen } from '@secops/core/alerts/status.js';
 import { createTable } from './table';
 
@@ -11,12 +12,12 @@ export const createRowTable = () =>
   createTable(128, { decode: (row) => (row.summary.id && Number.isFinite(row.size) ? row : null) });
 
 const isOpenRow = (row) => isOpen(row.summary.status);
-const rank = (row) => SEVERITIES.indexOf(pagingSeverity(row.summary));
-const compare = (a, b) => (a < b ? -1 : Number(a > b));
+const band = (row) => SEVERITIES.indexOf(row.summary.severity);
+const pagingBand = (row) => SEVERITIES.indexOf(pagingSeverity(row.summary));
 
-const newestFirst = (a, b) => compare(b.summary.detectedAt, a.summary.detectedAt);
-const worstFirst = (a, b) => b.summary.severityScore - a.summary.severityScore || newestFirst(a, b);
-const leastNeededFirst = (a, b) => rank(b) - rank(a) || newestFirst(b, a);
+const byAge = (a, b) => newestFirst(a.summary, b.summary);
+const worstFirst = (a, b) => band(a) - band(b) || byAge(a, b);
+const leastNeededFirst = (a, b) => pagingBand(b) - pagingBand(a) || byAge(b, a);
 
 function firstOf(rows, order) {
   const best = [];
@@ -99,7 +100,7 @@ export function manageRows(table, limits) {
       const open = [...table.map.values()].filter(isOpenRow);
       const openCounts = Object.fromEntries(SEVERITIES.map((severity) => [severity, 0]));
       for (const { summary } of open) openCounts[summary.severity] += 1;
-      const first = new Set([...firstOf(open, newestFirst), ...firstOf(open, worstFirst)]);
+      const first = new Set([...firstOf(open, byAge), ...firstOf(open, worstFirst)]);
       head = { items: [...first].map((row) => row.summary), openCounts };
       return head;
     },

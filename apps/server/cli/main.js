@@ -1,4 +1,5 @@
 import { Command, Option } from 'commander';
+import { explainDatabaseFailure } from '../db/failures.js';
 import { OperatorError } from '../OperatorError.js';
 import { VERSION } from '../version.js';
 
@@ -49,11 +50,28 @@ program
   .option('--status <code>', 'answer with this status, to see retries', '204')
   .action(lazily('./receiver.js', 'receiver'));
 
+program
+  .command('backup')
+  .description('copy the database to a SQLite file, while servers keep running')
+  .argument('<file>', 'a file that does not exist yet')
+  .action(lazily('./maintenance.js', 'backup'));
+
+program
+  .command('rotate-key')
+  .description('seal every stored secret with a new master key; stop the servers first')
+  .action(lazily('./maintenance.js', 'rotateMasterKey'));
+
+program
+  .command('move-to-postgres')
+  .description("copy the data folder's SQLite database into the empty one at SECOPS_DATABASE_URL")
+  .action(lazily('./maintenance.js', 'moveToPostgres'));
+
 try {
   await program.parseAsync();
 } catch (error) {
   // A failed system call already names its cause and its file.
-  const explained = error instanceof OperatorError || error.syscall;
-  console.error(explained ? `secops-alerts: ${error.message}` : error);
+  const { message } =
+    error instanceof OperatorError || error.syscall ? error : (explainDatabaseFailure(error) ?? {});
+  console.error(message ? `secops-alerts: ${message}` : error);
   process.exit(1);
 }

@@ -4,3 +4,4 @@ export { createStorage, needsPostgres, onEachEngine, temporaryFolder } from './e
 export { addOrganisation, addPerson } from './people.js';
 export { runCli, spawnServer, startCli } from './processes.js';
 export { openTestContext, startTestServer } from './startTestServer.js';
+export { readAll, startVendors, startWithVendors, waitForOpenAlerts } from './vendors.js';

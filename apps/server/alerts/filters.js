@@ -39,15 +39,16 @@ function readList(query, name, choices) {
 const holds = (engine, column, text) =>
   sql`${sql.raw(engine === 'postgres' ? 'strpos' : 'instr')}(${sql.ref(column)}, ${text}) > 0`;
 
-// As a subquery, so that the planner starts from the host and not from the sort order.
-const onHost = (engine, orgId, hostId) => sql`id in (
-  select id from alerts where org_id = ${orgId} and host_id = ${hostId}
+// These two name the organisation themselves. Left as the only way in, they make the planner start
+// from the host or resource, where it would otherwise walk all history in sort order.
+const onHost = (engine, orgId, hostId) => sql`(org_id, id) in (select distinct org_id, id from (
+  select org_id, id from alerts where org_id = ${orgId} and host_id = ${hostId}
   union all
-  select id from alerts where org_id = ${orgId} and other_host_ids is not null
-    and ${holds(engine, 'otherHostIds', `\n${hostId}\n`)})`;
+  select org_id, id from alerts where org_id = ${orgId} and other_host_ids is not null
+    and ${holds(engine, 'otherHostIds', `\n${hostId}\n`)}) as on_host)`;
 
-const onResource = (orgId, resourceId) => sql`id in (
-  select id from alerts where org_id = ${orgId} and resource_id = ${resourceKey(resourceId)})`;
+const onResource = (orgId, resourceId) => sql`(org_id, id) in (
+  select org_id, id from alerts where org_id = ${orgId} and resource_id = ${resourceKey(resourceId)})`;
 
 /**
  * A list query as one part for open alerts and one for closed, since each has its own indexes.
@@ -77,11 +78,12 @@ export function readFilter(engine, orgId, query) {
       resourceId && onResource(orgId, resourceId),
     ].filter(Boolean);
 
+    const byTarget = closed && (hostId || resourceId);
+    const inOrg = (rows) => (byTarget ? rows : rows.where('orgId', '=', orgId));
     return {
-      scope: (rows) =>
-        rows.where('orgId', '=', orgId).where('closedAt', closed ? 'is not' : 'is', null),
+      scope: (rows) => inOrg(rows).where('closedAt', closed ? 'is not' : 'is', null),
       narrow: (rows) => conditions.reduce((kept, condition) => kept.where(condition), rows),
-      mayScanHistory: closed && conditions.length > 0 && !hostId && !resourceId,
+      mayScanHistory: closed && conditions.length > 0 && !byTarget,
     };
   }
 

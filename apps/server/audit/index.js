@@ -11,7 +11,7 @@ const time = (description) => ({
 });
 
 const filters = {
-  action: text('A comma-separated list of actions'),
+  action: { ...text('A comma-separated list of actions'), pattern: '^\\w+(,\\w+){0,49}$' },
   result: { enum: RESULTS },
   actor: text("The actor's name, exactly"),
   targetId: idSchema,

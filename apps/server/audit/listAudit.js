@@ -13,7 +13,6 @@ function readTime(name, text) {
 export async function listAudit(db, orgId, filter) {
   const { action, result, actor, targetId, from, to, limit } = filter;
   let query = db.selectFrom('audit').selectAll().where('orgId', '=', orgId);
-  if (action) query = query.where('action', 'in', action.split(','));
   for (const [column, value] of Object.entries({ result, actor, targetId })) {
     if (value) query = query.where(column, '=', value);
   }
@@ -24,11 +23,19 @@ export async function listAudit(db, orgId, filter) {
   const after = decodeCursor(filter.cursor, ['number', 'string']);
   if (after) query = query.where(sql`(at, id) < (${sql.join(after)})`);
 
-  const found = await query
-    .orderBy('at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
+  const newest = (rows) =>
+    rows
+      .orderBy('at', 'desc')
+      .orderBy('id', 'desc')
+      .limit(limit + 1);
+  if (action) {
+    // The index is in time order only within one action, so each gives its own page to merge.
+    const pages = [...new Set(action.split(','))].map((one) =>
+      db.selectFrom(newest(query.where('action', '=', one)).as('page')).selectAll(),
+    );
+    query = pages.reduce((all, page) => all.unionAll(page));
+  }
+  const found = await newest(query).execute();
   const { rows, nextCursor } = toPage(found, limit, ({ at, id }) => [at, id]);
   return { items: rows.map(toRecord), nextCursor };
 }

@@ -1,3 +1,4 @@
+import { searchText } from '#core/alerts/search.js';
 import { SEVERITIES } from '#core/alerts/severity.js';
 import { isOpen } from '#core/alerts/status.js';
 import { summarise } from '#core/alerts/summary.js';
@@ -8,15 +9,6 @@ export const severityOfRank = (rank) => SEVERITIES[SEVERITIES.length - rank];
 
 /** A resource id as it is indexed. PostgreSQL caps an index entry, and ids differ at the end. */
 export const resourceKey = (resourceId) => resourceId?.slice(-800);
-
-const SEARCHED =
-  'title rule hostName user resourceName resourceId assignee id dnsNames cloudInstanceIds techniques indicators'.split(
-    ' ',
-  );
-const searchText = (summary) =>
-  SEARCHED.flatMap((field) => summary[field])
-    .join('\n')
-    .toLowerCase();
 
 export function toListRow(orgId, alert, { changeNumber, now }) {
   const summary = summarise(alert);

@@ -87,7 +87,7 @@ export function up(db, engine) {
     `create index audit_by_time on audit (org_id, at, id)`,
     `create index audit_by_action on audit (org_id, action, at, id)`,
     `create index audit_by_actor on audit (org_id, actor, at, id)`,
-    `create index audit_by_target on audit (org_id, target_id, at)`,
+    `create index audit_by_target on audit (org_id, target_id, at, id)`,
     `create index audit_not_ok on audit (org_id, result, at, id) where result <> 'ok'`,
     ...APPEND_ONLY[engine],
   ]);

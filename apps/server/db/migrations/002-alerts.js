@@ -80,7 +80,7 @@ export function up(db, engine) {
        is_urgent integer not null,
        primary key (org_id, id)
      ) ${keyOnly}`,
-    `create index ledger_watched on ledger (org_id, connection_id)
+    `create index ledger_watched on ledger (org_id, connection_id, is_open, is_urgent, fingerprint)
      where is_open = 1 or fingerprint is null`,
 
     `create table timeline (

@@ -58,6 +58,7 @@ export async function createServer(settings, options = {}) {
     ctx.settings.publicUrl ??= `${scheme}://localhost:${port}`;
     for (const feature of ctx.features) stops.push(await feature.start?.(ctx));
     ctx.ready = true;
+    ctx.log.info({ processId: ctx.processId, engine: ctx.engine }, 'Ready');
 
     const url = `${scheme}://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
     return { ctx, app, routes, url, close };

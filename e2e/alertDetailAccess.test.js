@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 
 import { alertPath, machine, onTop, openAlertAs, stageAlert, showing } from './support/incident.js';
-import { assertAccessible, openPhone, skip, startSandbox } from './support/index.js';
+import {
+  alertRows,
+  assertAccessible,
+  enterDemo,
+  openPhone,
+  skip,
+  startSandbox,
+} from './support/index.js';
 
 describe('access to the detail screens and their sheets', { skip }, () => {
   let sandbox;
@@ -66,6 +73,19 @@ describe('access to the detail screens and their sheets', { skip }, () => {
       await showing(page, 'audit-row', 'On it.');
       await assertAccessible(page);
       await checkSheet(page, 'audit-filter-group', 'sheet-close');
+    });
+
+    test(`axe finds nothing on a bulk close or a typed assignee in ${colorScheme}`, async (t) => {
+      const page = await openPhone(t, { colorScheme });
+      await enterDemo(page, sandbox);
+      await page.getByTestId('alert-list-select').click();
+      await alertRows(page).first().click();
+      await page.getByTestId('alert-list-bulk-status').click();
+      await checkSheet(page, 'alert-list-bulk-status-resolved', 'confirm-submit');
+
+      await enterDemo(page, sandbox);
+      await alertRows(page, ', Falcon').first().click();
+      await checkSheet(page, 'action-assign', 'assign-submit');
     });
   }
 

@@ -107,7 +107,10 @@ describe('isolating and releasing a host', { skip }, () => {
     await page.getByTestId('alert-detail-host').click();
     const host = page.getByTestId('host-detail');
     await showing(page, 'host-detail-containment', 'Not contained');
-    assert.match(await host.getByTestId('action-failure').innerText(), /Isolation failed\n.*fail/i);
+    assert.match(
+      await host.getByTestId('action-failure').innerText(),
+      /Isolation failed · old-1.*\n.*fail/i,
+    );
     assert.ok(await host.getByTestId('action-isolate').isEnabled());
     assert.deepEqual(await auditOf(sandbox, alert.hostId), ['isolate failed']);
   });

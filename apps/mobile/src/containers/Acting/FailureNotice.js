@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Notice } from '~/components/Notice';
 import { dismissFailure, useActions } from '~/stores/actions';
+import { useHosts } from '~/stores/hosts';
 
 import { failureTitle } from './announcements';
 
@@ -15,6 +16,7 @@ export function FailureNotice({ targets, only }) {
   const { height } = useWindowDimensions();
   const failures = useActions((state) => state.failures);
   const target = targets.find((id) => failures[id] && (!only || failures[id].action === only));
+  const hostname = useHosts((state) => state.hosts[target]?.hostname);
   if (!target) return null;
 
   return (
@@ -24,7 +26,9 @@ export function FailureNotice({ targets, only }) {
     >
       <Notice
         tone="danger"
-        title={failureTitle(failures[target])}
+        title={[failureTitle(failures[target]), revealControls(hostname)]
+          .filter(Boolean)
+          .join(' · ')}
         message={revealControls(failures[target].message)}
         action={{ label: t('dismiss'), onPress: () => dismissFailure(target) }}
         testID="action-failure"

@@ -6,7 +6,7 @@ import { backend } from '~/backend/current';
 import { refuseIfOffline } from '~/backend/offline';
 import { speak } from '~/components/screenReader';
 import { toast } from '~/components/toast';
-import { recordFailure, sendAction, useActions } from '~/stores/actions';
+import { dismissFailure, recordFailure, sendAction, useActions } from '~/stores/actions';
 import { keepingHost } from '~/stores/hosts';
 
 import { announceContainment, announceSuccess, failureTitle } from './announcements';
@@ -90,6 +90,7 @@ export function useActionRunner() {
   function contain(action, { hosts, connectionId, alert }) {
     async function proceed(choice) {
       const { hostId } = choice;
+      if (alert) dismissFailure(alert.id);
       const outcome = await send(hostId, { action, ...choice }, (sent) =>
         keepingHost(hostId, () =>
           alert ? backend().act(alert.id, sent) : backend().actOnHost(hostId, sent),
@@ -99,7 +100,7 @@ export function useActionRunner() {
       return outcome;
     }
     const props = { action, hosts, connectionId, alert };
-    return confirmed(hosts[0].id, action, ContainmentConfirmation, props, proceed);
+    return confirmed((alert ?? hosts[0]).id, action, ContainmentConfirmation, props, proceed);
   }
 
   /** The caller words the `results`, since it knows which rows they belong to. */

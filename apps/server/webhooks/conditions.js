@@ -1,13 +1,14 @@
 // Pieces of SQL that the webhook queries share.
 import { sql } from 'kysely';
 
-// A literal, because a partial index is not matched against a bound value.
-export const PENDING = sql.lit('pending');
+/** Narrows to an endpoint's pending deliveries, in the words that only the queue's index matches. */
+export const inQueueOf = (endpointId) => (query) =>
+  query.where('endpointId', '=', endpointId).where('finishedAt', 'is', null);
 
 /** `column in values`, bound as one value so that the statement is prepared once. */
 export function among({ engine }, column, values) {
   return engine === 'postgres'
-    ? sql`${sql.ref(column)} in (select unnest(${values}::text[]))`
+    ? sql`${sql.ref(column)} = any(${values}::text[])`
     : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 

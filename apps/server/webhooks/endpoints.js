@@ -1,6 +1,6 @@
 import { isoTime } from '#core/clock.js';
 import { notFound } from '../http/ApiError.js';
-import { PENDING } from './conditions.js';
+import { inQueueOf } from './conditions.js';
 import { healthWord } from './health.js';
 
 /** Published with an endpoint's id when it is added, changed or removed. */
@@ -61,8 +61,7 @@ export function bringRetriesForward(trx, endpointId, now) {
   return trx
     .updateTable('webhookDeliveries')
     .set((eb) => ({ dueAt: eb.ref('queuedAt') }))
-    .where('endpointId', '=', endpointId)
-    .where('state', '=', PENDING)
+    .$call(inQueueOf(endpointId))
     .where('urgent', 'in', [0, 1])
     .where('dueAt', '>', now)
     .execute();

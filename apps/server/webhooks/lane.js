@@ -2,7 +2,7 @@ import { openQueue } from './queue.js';
 import { RETRY_WINDOW, SECOND } from './retryPolicy.js';
 
 // With the concurrency limit, these bound a lane's memory whatever the size of its backlog.
-const READ_AHEAD = 128;
+const READ_AHEAD = 256;
 const MAX_LEAD = 256;
 const MAX_HELD = 2048;
 const MAX_REMEMBERED_PROBES = 500;

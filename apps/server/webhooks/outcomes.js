@@ -2,7 +2,7 @@
 // `at`), `error`, and the `dueAt`, `step` and `refusals` of a delivery that is still pending.
 import { sql } from 'kysely';
 import { insertMany } from '../db/insertMany.js';
-import { among, ofEvents, PENDING, unindexed } from './conditions.js';
+import { among, ofEvents, inQueueOf, unindexed } from './conditions.js';
 import { mustWait } from './queue.js';
 import { REFUSALS_BEFORE_OVERTAKING } from './retryPolicy.js';
 import { countAttempts } from './statistics.js';
@@ -84,8 +84,7 @@ async function saveFinished(trx, ctx, endpoint, finished, now) {
 async function releaseNext(trx, ctx, endpointId, subjectIds) {
   const waiting = trx
     .selectFrom('webhookDeliveries')
-    .where('endpointId', '=', endpointId)
-    .where('state', '=', PENDING)
+    .$call(inQueueOf(endpointId))
     .where('urgent', '=', 0)
     .where('dueAt', 'is', null);
   if (!(await waiting.select('eventId').limit(1).executeTakeFirst())) return;

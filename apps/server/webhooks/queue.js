@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { among, PENDING } from './conditions.js';
+import { among, inQueueOf } from './conditions.js';
 import { REFUSALS_BEFORE_OVERTAKING } from './retryPolicy.js';
 
 const COLUMNS = ['d.eventId', 'eventType', 'subjectId', 'sequence', 'queuedAt'];
@@ -20,8 +20,7 @@ export function openQueue(ctx, endpointId, urgent) {
   const pending = () =>
     ctx.db
       .selectFrom('webhookDeliveries as d')
-      .where('endpointId', '=', endpointId)
-      .where('state', '=', PENDING)
+      .$call(inQueueOf(endpointId))
       .where('urgent', '=', urgent);
   const except = (skip) => pending().where((eb) => eb.not(among(ctx, 'd.eventId', skip)));
 
@@ -73,6 +72,7 @@ export function openQueue(ctx, endpointId, urgent) {
     queuedBefore: (time, skip, limit) =>
       except(skip)
         .select([...COLUMNS, ...PROGRESS])
+        .where('state', '=', 'pending')
         .where('createdAt', '<=', time)
         .where('queuedAt', '<=', time)
         .orderBy('createdAt')

@@ -51,7 +51,7 @@ export function up(db, engine) {
        primary key (event_id, endpoint_id)
      ) ${keyOnly}`,
     `create index webhook_queue on webhook_deliveries (endpoint_id, urgent, due_at, event_id)
-     where state = 'pending'`,
+     where finished_at is null`,
     `create index webhook_log on webhook_deliveries (endpoint_id, state, created_at, event_id)`,
     `create index webhook_log_by_type
      on webhook_deliveries (endpoint_id, state, event_type, created_at, event_id)

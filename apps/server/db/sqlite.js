@@ -48,7 +48,11 @@ export function connectSqlite(file) {
   closeSync(openSync(file, 'a', 0o600));
   const database = new Database(file, { timeout: 15_000 });
   try {
+    // An alert fits in one such page. It takes effect only on a new file.
+    database.pragma('page_size = 16384');
     database.pragma('journal_mode = WAL');
+    // With the default, nearly every commit in a storm also pays for a checkpoint.
+    database.pragma('wal_autocheckpoint = 3000');
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
     database.pragma('journal_size_limit = 67108864');

@@ -41,6 +41,7 @@ export async function buildApp(ctx, { certificate, turnAway }) {
     if (reason) throw new ApiError(403, 'not_allowed', reason);
   });
   app.addHook('onResponse', async (request, reply) => {
+    if (request.actor) ctx.lastRequestAt = performance.now();
     const fields = { req: request, res: reply, ms: reply.elapsedTime, actor: request.actor?.id };
     const routine = reply.statusCode < 400 && ['GET', 'HEAD'].includes(request.method);
     const labels = {

@@ -1,6 +1,6 @@
 import { isoTime } from '../../clock.js';
 import { queryString } from '../http/urls.js';
-import { readRecords } from '../listing/page.js';
+import { readRecordsInTurns } from '../listing/page.js';
 import { timesOf, walkListing } from '../listing/walk.js';
 import { READ_ALERTS } from './client.js';
 import { normalise } from './normalise.js';
@@ -40,7 +40,7 @@ export function listAlerts(transport, graph, { since = null, condition }) {
     const top = probing ? Math.ceil(size / 2) : size;
     const target = token ?? alertsQuery({ from, condition, size: top });
     const { records, next, vendorTime } = await graph.list(target, READ_ALERTS);
-    const page = { ...readRecords(normalise, records), vendorTime };
+    const page = { ...(await readRecordsInTurns(normalise, records)), vendorTime };
     const times = timesOf(page.alerts, 'updatedAt');
     const latest = times[times.length - 1];
 

@@ -3,7 +3,7 @@ import { isoTime } from '../../clock.js';
 import { unsupportedChange } from '../http/failures.js';
 import { createTransport } from '../http/transport.js';
 import { queryString } from '../http/urls.js';
-import { accountKey, inBatches, readRecords } from '../listing/page.js';
+import { accountKey, inBatches, readRecords, readRecordsInTurns } from '../listing/page.js';
 import { idsIn, walkListing } from '../listing/walk.js';
 import { fieldsOf, readText } from '../records/fields.js';
 import { SourceError } from '../SourceError.js';
@@ -68,7 +68,7 @@ export function createAdapter({ credentials, ...options }) {
       const { resources, vendorTime } = reply;
       const after = reply.body.block('meta').block('pagination').value('after');
       return {
-        ...readRecords(normalise, resources),
+        ...(await readRecordsInTurns(normalise, resources)),
         vendorTime,
         next: resources.length === 0 && after === token ? null : after,
         bound:

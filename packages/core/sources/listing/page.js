@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import pLimit from 'p-limit';
+import { systemClock } from '../../clock.js';
 import { UnreadableRecord } from '../records/assemble.js';
 import { fitRaw } from '../records/raw.js';
 
@@ -33,6 +34,20 @@ export function readRecords(normalise, records) {
 export function inBatches(items, size) {
   const count = Math.ceil(items.length / size);
   return Array.from({ length: count }, (_, at) => items.slice(at * size, (at + 1) * size));
+}
+
+const RECORDS_A_TURN = 100;
+
+/** `readRecords` for a listing's large pages, letting requests and touches run in between. */
+export async function readRecordsInTurns(normalise, records) {
+  const page = { alerts: [], unreadable: [] };
+  for (const [turn, batch] of inBatches(records, RECORDS_A_TURN).entries()) {
+    if (turn > 0) await systemClock.sleep(0);
+    const { alerts, unreadable } = readRecords(normalise, batch);
+    page.alerts.push(...alerts);
+    page.unreadable.push(...unreadable);
+  }
+  return page;
 }
 
 const CALLS_AT_ONCE = 4;

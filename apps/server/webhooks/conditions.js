@@ -21,3 +21,11 @@ export const unindexed = (column, value) => sql`${sql.ref(column)} || '' = ${val
 /** Narrows a query on deliveries to these events of one endpoint, found by primary key. */
 export const ofEvents = (ctx, endpointId, eventIds) => (query) =>
   query.where(among(ctx, 'eventId', eventIds)).where(unindexed('endpointId', endpointId));
+
+/** Narrows to one type of event. The rarer types have an index, which needs its own words. */
+export const ofType = (eventType) => (query) =>
+  query
+    .where('eventType', '=', eventType)
+    .$if(eventType !== 'alert.created', (rare) =>
+      rare.where('eventType', '<>', sql.lit('alert.created')),
+    );

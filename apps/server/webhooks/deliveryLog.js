@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { isoTime } from '#core/clock.js';
 import { notFound } from '../http/ApiError.js';
 import { decodeCursor, toPage } from '../http/cursor.js';
+import { ofType } from './conditions.js';
 import { listEndpoints, timeOrNull } from './endpoints.js';
 import { deliveryIdOf } from './outcomes.js';
 import { eventHeaders } from './sender.js';
@@ -44,10 +45,7 @@ function matching(db, { eventType, from, to }, after) {
   return db
     .selectFrom('webhookDeliveries')
     .selectAll()
-    .$if(Boolean(eventType), (query) => query.where('eventType', '=', eventType))
-    .$if(Boolean(eventType) && eventType !== 'alert.created', (query) =>
-      query.where('eventType', '<>', sql.lit('alert.created')),
-    )
+    .$if(Boolean(eventType), ofType(eventType))
     .$if(Boolean(from), (query) => query.where('createdAt', '>=', time(from)))
     .$if(Boolean(to), (query) => query.where('createdAt', '<=', time(to)))
     .$if(Boolean(after), (query) =>

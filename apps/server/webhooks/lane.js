@@ -1,3 +1,4 @@
+import { createProbes } from './probes.js';
 import { openQueue } from './queue.js';
 import { RETRY_WINDOW, SECOND } from './retryPolicy.js';
 
@@ -5,7 +6,6 @@ import { RETRY_WINDOW, SECOND } from './retryPolicy.js';
 const READ_AHEAD = 256;
 const MAX_LEAD = 256;
 const MAX_HELD = 2048;
-const MAX_REMEMBERED_PROBES = 500;
 // In case a wake-up from another process is lost.
 const LONGEST_NAP = 10 * SECOND;
 
@@ -20,13 +20,12 @@ export function startLane(ctx, courier, urgent) {
   const queue = openQueue(ctx, courier.id, urgent);
   // Every event that was read and whose outcome is not yet saved.
   const held = new Set();
-  const probed = new Set();
+  const probes = createProbes(queue);
   let ready = [];
   let inFlight = 0;
   // How many deliveries the sending thread may hold beyond those it is sending. Successes earn it.
   let lead = 0;
   let moreIsDue = false;
-  let probeWasFresh = false;
   let expireBefore = null;
   let stopped = false;
   let woken = false;
@@ -59,6 +58,7 @@ export function startLane(ctx, courier, urgent) {
       return wake();
     }
     settle(delivery, outcome);
+    probes.observe(delivery, outcome.error);
     lead = outcome.error ? 0 : Math.min(MAX_LEAD, lead + 1);
     const { health } = courier.circumstances();
     // A short outage must not fail a backlog that is old for another reason.
@@ -108,19 +108,6 @@ export function startLane(ctx, courier, urgent) {
     return moreIsDue ? now : queue.nextDueAt(now);
   }
 
-  // New and old events take turns, so that neither a run of refused events nor a steady arrival of
-  // new ones keeps the other kind from being tried.
-  async function chooseProbe(now) {
-    const [fresh] = probeWasFresh ? [] : await current(queue.freshest(now, [...held]));
-    probeWasFresh = Boolean(fresh);
-    if (fresh) return fresh;
-    if (probed.size >= MAX_REMEMBERED_PROBES) probed.clear();
-    const [next] = await current(queue.foremost(now, [...held, ...probed]));
-    if (next || probed.size === 0) return next;
-    probed.clear();
-    return (await current(queue.foremost(now, [...held])))[0];
-  }
-
   async function probe(now, { endpoint, health }) {
     if (expireBefore > endpoint.resumedAt) {
       if ((await failQueuedBefore(expireBefore, EXPIRED)) > 0) return Infinity;
@@ -136,11 +123,8 @@ export function startLane(ctx, courier, urgent) {
     }
     if (held.size > 0) return Infinity;
     if (now < health.nextProbeAt()) return health.nextProbeAt();
-    const delivery = await chooseProbe(now);
-    if (delivery) {
-      probed.add(delivery.eventId);
-      launch(delivery);
-    }
+    const [delivery] = await current(probes.choose(now, [...held]));
+    if (delivery) launch(delivery);
     return Infinity;
   }
 

@@ -34,6 +34,11 @@ export function openQueue(ctx, endpointId, urgent) {
       sql`(select revision from webhook_endpoints where id = ${endpointId})`.as('revision'),
     ]);
 
+  const first = (now, skip) =>
+    sendable(skip)
+      .where(sql`(${mustWait(now)}) is not true`)
+      .limit(1);
+
   return {
     due: (now, skip, limit) =>
       sendable(skip)
@@ -51,22 +56,17 @@ export function openQueue(ctx, endpointId, urgent) {
 
     /** The newest delivery that was never tried. */
     freshest: (now, skip) =>
-      sendable(skip)
+      first(now, skip)
         .where('dueAt', '<=', now)
         .where('attempts', '=', 0)
-        .where(sql`(${mustWait(now)}) is not true`)
         .orderBy('dueAt', 'desc')
-        .limit(1)
         .execute(),
 
     /** The delivery whose turn is next, due or not. */
     foremost: (now, skip) =>
-      sendable(skip)
-        .where('dueAt', 'is not', null)
-        .where(sql`(${mustWait(now)}) is not true`)
-        .orderBy('dueAt')
-        .limit(1)
-        .execute(),
+      first(now, skip).where('dueAt', 'is not', null).orderBy('dueAt').execute(),
+
+    one: (eventId, now, skip) => first(now, skip).where('d.eventId', '=', eventId).execute(),
 
     /** Deliveries that have been queued since `time` or longer, without their bodies. */
     queuedBefore: (time, skip, limit) =>

@@ -115,7 +115,10 @@ onEachEngine('retries', (engine) => {
 
   test('a run of events that are always refused does not keep a good one out', async (t) => {
     const { addEndpoint, emit, clock } = await startRig(t, { engine });
-    const endpoint = await addEndpoint({ respond: ({ id }) => (id === 'E1:good' ? 200 : 400) });
+    const endpoint = await addEndpoint({
+      concurrency: 1,
+      respond: ({ id }) => (id === 'E1:good' ? 200 : 400),
+    });
     await emit(manyCreated(100));
     await untilDown(endpoint);
     clock.advance(1);
@@ -126,6 +129,24 @@ onEachEngine('retries', (engine) => {
       return (await endpoint.log('state=delivered')).length === 1;
     });
     assert.ok(endpoint.bodies().findIndex(({ id }) => id === 'E1:good') - before <= 1);
+  });
+
+  test('a receiver that refuses every first try is not taken for dead for long', async (t) => {
+    const { addEndpoint, emit, clock } = await startRig(t, { engine });
+    const seen = new Set();
+    const endpoint = await addEndpoint({
+      concurrency: 1,
+      respond: ({ id }) => (seen.has(id) ? 200 : seen.add(id) && 500),
+    });
+    await emit(manyCreated(300));
+    await untilDown(endpoint);
+    const before = endpoint.deliveries.length;
+    await eventually(async () => {
+      clock.advance(1000);
+      return (await endpoint.log('state=delivered')).length > 0;
+    });
+    const early = endpoint.deliveries.slice(0, before + 1).map(({ id }) => id);
+    assert.ok(distinct(early) < early.length, 'the first probe is a retry');
   });
 
   test("a dead endpoint's backlog fails at 24 hours, and five days disable it", async (t) => {

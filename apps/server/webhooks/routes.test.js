@@ -144,7 +144,7 @@ onEachEngine('managing endpoints', (engine) => {
     });
     endpoint.respond = () => 200;
     assert.equal((await api.post(`${endpoint.route}/test`)).body.state, 'delivered');
-    await endpoint.shows({ backlog: 0, health: 'healthy' });
+    await endpoint.shows({ backlog: 0, failedCount: 0, health: 'healthy' });
   });
 
   test('mending the URL sends the backlog there at once', async (t) => {

@@ -1,4 +1,5 @@
 import { isoTime } from '#core/clock.js';
+import { ofType } from './conditions.js';
 import { timeOrNull } from './endpoints.js';
 import { HOUR } from './retryPolicy.js';
 
@@ -35,9 +36,11 @@ export async function hourlyAttempts(db, endpointId, hours, now) {
 /** The backlog and the recent record of an endpoint, as the API shows them. */
 export async function figuresOf(db, endpointId, now) {
   const { backlog, oldestPendingAt } = await backlogOf(db, endpointId);
-  const { failedCount } = await inState(db, endpointId, 'failed')
-    .select(({ fn }) => fn.countAll().as('failedCount'))
-    .executeTakeFirst();
+  const count = async (query) =>
+    (await query.select(({ fn }) => fn.countAll().as('count')).executeTakeFirst()).count;
+  // A failed test lost no event. Subtracting those lets each count read an index alone.
+  const failed = inState(db, endpointId, 'failed');
+  const failedCount = (await count(failed)) - (await count(failed.$call(ofType('webhook.test'))));
   const hours = await hourlyAttempts(db, endpointId, 24, now);
   const total = (key) => hours.reduce((sum, hour) => sum + hour[key], 0);
   return {

@@ -1,5 +1,6 @@
 import { Component } from 'react';
 
+import { reportFailure } from '~/backend/lifecycle';
 import { EmptyState } from '~/components/EmptyState';
 import { i18n } from '~/i18n';
 
@@ -9,6 +10,10 @@ export class ScreenBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { failed: true };
+  }
+
+  componentDidCatch(error) {
+    reportFailure(error);
   }
 
   render() {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
@@ -11,6 +11,8 @@ import { TABS } from './routes';
 // Five labels share the width of a small phone.
 const LABEL_GROWTH = 1.15;
 const MAX_BADGE = 99;
+// VoiceOver has no word for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const useNoBadge = () => 0;
 const kebab = (name) => name.replace(/(?!^)[A-Z]/g, '-$&').toLowerCase();
@@ -46,7 +48,7 @@ function Tab({ name, title, icon, useBadge = useNoBadge, active, onPress }) {
   const tone = active ? 'primary' : 'muted';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={active}
       aria-label={badge ? `${t(title)}, ${badge}` : t(title)}
       accessibilityShowsLargeContentViewer

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import * as frames from '~/components/RowFrame';
 import { useAlerts } from '~/stores/alerts';
+import { showConnections } from '~/stores/connections';
 import { useFilters } from '~/stores/filters';
 
 import { connectionTo, showList } from './testing/showList';
@@ -96,6 +97,26 @@ describe('an empty list', () => {
   });
 });
 
+test('two tenants of one source can be told apart, until one is removed', async () => {
+  const [eu, us] = ['EU', 'US'].map((id) => connectionTo('E1', { id, label: id }));
+  const alerts = ['EU', 'US'].map((id) => makeSummary({ nativeId: id, connectionId: id }));
+  await showList({ alerts, connections: [eu, us] });
+
+  await press('alert-list-filters');
+  expect(screen.getByTestId('alert-list-filter-US')).toHaveTextContent('Falcon · US1');
+  await press('alert-list-filter-US');
+  await press('alert-list-filters-show');
+  expect(rows().map((row) => row.props.accessibilityLabel)).toEqual([
+    expect.stringContaining('Alert US'),
+  ]);
+
+  await act(() => {
+    useAlerts.getState().apply({ removed: ['E1:US'] });
+    showConnections([eu]);
+  });
+  expect(rows()[0]).toHaveTextContent(/Alert EU/);
+});
+
 describe('freshness', () => {
   test('names a throttled source and counts unreadable records', async () => {
     const problem = { kind: 'throttled', message: 'GuardDuty asked us to slow down.' };
@@ -111,6 +132,12 @@ describe('freshness', () => {
     expect(screen.getByTestId('alert-list-source-C2')).toHaveTextContent(
       /Throttled.*slow down\. Last synced 2 hours ago/,
     );
+  });
+
+  test('tells keys that are gone from keys that were refused', async () => {
+    const problem = { kind: 'auth_failed', reason: 'keys_missing', message: 'Enter them again.' };
+    await showList({ connections: [connectionTo('E1', { status: 'auth_failed', problem })] });
+    expect(screen.getByText('Falcon · Main: keys needed')).toBeVisible();
   });
 
   test('a pull refreshes', async () => {

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { Notice } from '~/components/Notice';
 import { AdminNotices } from '~/containers/AdminNotices';
+import { connectionName } from '~/hooks/useConnectionName';
 import { useLink } from '~/stores/link';
 import { useSession } from '~/stores/session';
 import { useThemedStyles } from '~/theme';
 
-import { isCutOff, isFailing, nameOf } from './freshness';
+import { isCutOff, isFailing } from './freshness';
 import { useConnectionHealth } from './useConnectionHealth';
 import { useLastSync } from './useLastSync';
 
@@ -50,7 +51,7 @@ function SourceNotices({ onShowSources }) {
   const failing = online ? connections.filter(isFailing) : [];
   const garbled = connections.filter(({ unreadableCount }) => unreadableCount > 0);
   const lastSync = useLastSync(failing[0]?.lastSyncedAt);
-  const names = (some) => some.map(nameOf).join(', ');
+  const names = (some) => some.map(connectionName).join(', ');
   const action = { label: t('notice.details'), onPress: onShowSources };
 
   const outage =

@@ -7,10 +7,11 @@ import { BigButton } from '~/components/BigButton';
 import { Icon } from '~/components/Icon';
 import { Sheet } from '~/components/Sheet';
 import { Text } from '~/components/Text';
+import { connectionName } from '~/hooks/useConnectionName';
 import { useLink } from '~/stores/link';
 import { useThemedStyles } from '~/theme';
 
-import { isCutOff, isFailing, nameOf } from './freshness';
+import { isCutOff, isFailing } from './freshness';
 import { useConnectionHealth } from './useConnectionHealth';
 import { useConnectAction } from './useConnectAction';
 import { useLastSync } from './useLastSync';
@@ -21,6 +22,7 @@ const LOOKS = {
   unknown: { icon: 'help-circle-outline', tone: 'muted' },
   overdue: { icon: 'clock-alert-outline', tone: 'danger' },
   throttled: { icon: 'speedometer-slow', tone: 'warning' },
+  keys_missing: { icon: 'key-alert', tone: 'danger' },
   auth_failed: { icon: 'key-alert', tone: 'danger' },
   unreachable: { icon: 'cloud-off-outline', tone: 'danger' },
 };
@@ -78,7 +80,7 @@ function ConnectionLine({ connection }) {
     <View accessible style={styles.line} testID={`alert-list-source-${source}`}>
       <Icon name={icon} tone={tone} size={24} />
       <View style={styles.words}>
-        <Text variant="label">{nameOf(connection)}</Text>
+        <Text variant="label">{connectionName(connection)}</Text>
         <Text variant="captionStrong" tone={tone}>
           {t(`freshness.state.${health}`)}
         </Text>

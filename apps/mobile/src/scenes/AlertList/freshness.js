@@ -1,10 +1,9 @@
-import { sourceOf } from '@secops/core/sources/registry.js';
-
 // Polling can stop without a word, as when the server's disk is too full to record the failure.
 const OVERDUE_MS = 20 * 60_000;
 
-/** ok, waiting (for its first sync), auth_failed, throttled, unreachable or, given `now`, overdue. */
+/** A connection's state in one word. It can be overdue only when `now` is given. */
 export function healthOf({ status, problem, lastSyncedAt }, now) {
+  if (problem?.reason === 'keys_missing') return 'keys_missing';
   if (status === 'auth_failed') return 'auth_failed';
   if (problem?.kind === 'throttled') return 'throttled';
   if (status === 'unreachable' || problem) return 'unreachable';
@@ -16,11 +15,6 @@ export const isFailing = ({ health }) => health !== 'ok' && health !== 'waiting'
 
 /** Whether the device has lost touch. A full disk is a problem too, but the list is still true. */
 export const isCutOff = ({ online, stale, problem }) => !online || (stale && problem !== null);
-
-export function nameOf({ source, label }) {
-  const { shortName } = sourceOf(source);
-  return label.includes(shortName) ? label : `${shortName} · ${label}`;
-}
 
 /** The list's trustworthiness in one word: offline, stale, failing, syncing, none, live or polled. */
 export function overallFreshness(link, connections) {

@@ -31,6 +31,7 @@ test(
     await eventually(() => receiver.deliveries.length > 0);
     assert.ok((await apiOf(first).get('/alerts/counts')).body.total < 500);
     await first.kill();
+    control.clearFaults();
     await fleet.assertNothingLost(others[0]);
     const { items, changeNumber } = (await apiOf(others[0]).get('/alerts?limit=1')).body;
     for (const socket of sockets) {

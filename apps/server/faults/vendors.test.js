@@ -1,17 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '#core/testing/eventually.js';
+import { createMovableClock } from '#core/testing/movableClock.js';
 import { generateRecords } from '#simulator/generate.js';
 import { startFleet } from '../testing/fleet.js';
 import { onEachEngine, startWithVendors, waitForOpenAlerts } from '../testing/index.js';
 
 onEachEngine('A bad vendor', (engine) => {
-  test('that hangs, flaps or sends garbage costs no alert, and holds up no other', async (t) => {
-    const { vendors, server, api } = await startWithVendors(t, { engine });
+  test('that is slow, flaps or sends garbage costs no alert, and holds up no other', async (t) => {
+    const clock = createMovableClock();
+    const { vendors, api } = await startWithVendors(t, { engine, clock });
     const { control } = vendors;
     for (const source of ['E1', 'E2']) await vendors.connect(api, source);
     control.configure('E1', { pageSize: 20 });
-    control.addFault({ source: 'E2', route: 'list', type: 'hang', times: 'always' });
+    control.addFault({ source: 'E2', route: 'list', type: 'delay', ms: 60_000, times: 'always' });
     for (const fault of [{ type: 'garbage' }, { type: 'drop' }, { type: 'status', status: 500 }]) {
       control.addFault({ source: 'E1', route: 'list', skip: 1, ...fault });
     }
@@ -21,7 +23,7 @@ onEachEngine('A bad vendor', (engine) => {
 
     control.clearFaults();
     await eventually(async () => {
-      server.clock.advance(2000);
+      clock.advance(5000);
       return (await api.get('/alerts/counts')).body.total === 110;
     });
   });

@@ -7,8 +7,8 @@ import { addOrganisation } from './people.js';
 import { startTestServer } from './startTestServer.js';
 
 /** The simulator, with `raise(source, count)` to add new alerts to it. */
-export async function startVendors(t) {
-  const simulator = await startSimulator();
+export async function startVendors(t, clock) {
+  const simulator = await startSimulator({ clock });
   cleanUp(t, simulator.close);
   let first = 0;
 
@@ -33,7 +33,7 @@ export async function startVendors(t) {
 
 /** A simulator, a server that calls it, and an organisation. */
 export async function startWithVendors(t, options) {
-  const vendors = await startVendors(t);
+  const vendors = await startVendors(t, options?.clock);
   const server = await startTestServer(t, { ...options, simulatorUrl: vendors.url });
   const org = await addOrganisation(server);
   return { vendors, server, org, api: org.admin.api };

@@ -3,6 +3,10 @@ import { idType, runAll } from './statements.js';
 export function up(db, engine) {
   const id = idType(engine);
   const keyOnly = engine === 'sqlite' ? 'without rowid' : '';
+  // Open rows lie scattered among closed ones, so SQLite filters them from this index alone.
+  // PostgreSQL caps the size of an index entry.
+  const filtered =
+    engine === 'sqlite' ? ', source, status, connection_id, assignee, search_text' : '';
   return runAll(db, [
     // `state` is the rest of the Connection, as JSON.
     `create table connections (
@@ -42,7 +46,8 @@ export function up(db, engine) {
        primary key (org_id, id)
      )`,
     `create index alerts_by_change on alerts (org_id, change_number)`,
-    `create index open_alerts_by_time on alerts (org_id, detected_at, id) where closed_at is null`,
+    `create index open_alerts_by_time on alerts (org_id, detected_at, id ${filtered})
+     where closed_at is null`,
     `create index open_alerts_by_severity
      on alerts (org_id, severity_rank, detected_at, id, source, status, connection_id)
      where closed_at is null`,

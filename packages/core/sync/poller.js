@@ -5,6 +5,8 @@ import { RoundAbandoned, startRound } from './round.js';
 // A record can become listable minutes after the time it carries.
 const DEEP_OVERLAP_MS = 10 * 60_000;
 const SHALLOW_OVERLAP_MS = 2000;
+// The list of open ids cannot reveal an alert that came late and was closed before we saw it.
+const SWEEP_OVERLAP_MS = 3 * 60 * 60_000;
 
 // Re-reading rests this many times as long as it took, so a storm is not downloaded every poll.
 const REST_FACTOR = 10;
@@ -48,15 +50,24 @@ export function createPoller(
     return { cursor, deepCursor: cursor, sweptAt: clock.now() };
   }
 
-  async function listRecent(round, sync, forced) {
-    if (sync.cursor != null && !forced && !isRested('deep')) {
-      const { cursor } = await round.list(sync.cursor - SHALLOW_OVERLAP_MS);
-      return { cursor: cursor ?? sync.cursor };
-    }
+  async function listDeep(round, sync, overlapMs) {
     const from = sync.deepCursor ?? clock.now() - importDays * 24 * 60 * 60_000;
-    const listed = await restAfter('deep', () => round.list(from - DEEP_OVERLAP_MS));
-    const cursor = listed.cursor ?? sync.deepCursor;
+    const cursor = (await round.list(from - overlapMs)).cursor ?? sync.deepCursor;
     return { cursor, deepCursor: cursor };
+  }
+
+  async function listRecent(round, sync) {
+    if (sync.cursor == null || isRested('deep')) {
+      return restAfter('deep', () => listDeep(round, sync, DEEP_OVERLAP_MS));
+    }
+    const { cursor } = await round.list(sync.cursor - SHALLOW_OVERLAP_MS);
+    return { cursor: cursor ?? sync.cursor };
+  }
+
+  async function sweepOpen(round, adapter, sync) {
+    const cursors = await listDeep(round, sync, SWEEP_OVERLAP_MS);
+    await round.reconcile(new Set(await adapter.listOpenIds()), { areOpen: true });
+    return { ...cursors, sweptAt: clock.now() };
   }
 
   async function converse(round, adapter, sync, forced) {
@@ -70,13 +81,9 @@ export function createPoller(
       return round.finish(await restAfter('sweep', () => listEverything(round)));
     }
 
-    const progress = await listRecent(round, sync, forced);
-    if (sweep) {
-      await restAfter('sweep', async () =>
-        round.reconcile(new Set(await adapter.listOpenIds()), { areOpen: true }),
-      );
-      progress.sweptAt = clock.now();
-    }
+    const progress = sweep
+      ? await restAfter('sweep', () => sweepOpen(round, adapter, sync))
+      : await listRecent(round, sync);
     return round.finish(progress);
   }
 

@@ -54,19 +54,17 @@ export function listAlerts(transport, graph, { since = null, condition }) {
     const advanced = ordered && latest > Math.max(from ?? 0, times[0]);
     // If such a page is all one time, only a smaller one shows whether links are given at all.
     probing = hasMore && !next && !advanced;
-    const resumeFrom = ordered ? (linkedFrom ?? latest) : undefined;
 
     if (next && !advanced) {
       linkedFrom ??= (ordered && latest) || from || 0;
       for (const { id, updatedAt } of page.alerts) skippedOver.set(id, updatedAt);
-      return { ...page, resumeFrom, next, bound: ordered ? latest : (since ?? 0) };
+      return { ...page, next, bound: ordered ? latest : (since ?? 0) };
     }
-    if (hasMore)
-      return { ...page, resumeFrom, again: true, bound: ordered ? latest : (since ?? 0) };
-    if (!slipped) return { ...page, resumeFrom };
+    if (hasMore) return { ...page, again: true, bound: ordered ? latest : (since ?? 0) };
+    if (!slipped) return page;
 
     // A record that a link skipped over has moved, so the link skipped one too many.
-    const rewound = { ...page, resumeFrom, again: true, bound: linkedFrom };
+    const rewound = { ...page, again: true, bound: linkedFrom };
     [linkedFrom, slipped] = [null, false];
     skippedOver.clear();
     return rewound;

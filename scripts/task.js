@@ -3,8 +3,7 @@ import { join } from 'node:path';
 import { fail, launch } from './launcher.js';
 import { build, install, ROOT, run } from './setup.js';
 
-const [task] = process.argv.splice(2, 1);
-const args = process.argv.slice(2);
+const [task, ...args] = process.argv.slice(2);
 
 async function runTools(...commands) {
   await install();
@@ -42,4 +41,8 @@ const TASKS = {
     ]),
 };
 
-await launch(TASKS[task]);
+await launch(() => {
+  // What follows reads the command line as its own.
+  process.argv.splice(2, 1);
+  return TASKS[task]();
+});

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 
 import { ToastHost } from '~/components/ToastHost';
 import { Navigator } from '~/navigation/Navigator';
+import { ScreenBoundary } from '~/navigation/ScreenBoundary';
 import { useSession } from '~/stores/session';
 import { FONT_FILES } from '~/theme/typography';
 
@@ -29,7 +30,7 @@ export function App() {
   return (
     <Providers>
       <StatusBar style="light" />
-      {ready ? <Navigator /> : null}
+      <ScreenBoundary>{ready ? <Navigator /> : null}</ScreenBoundary>
       <ToastHost />
     </Providers>
   );

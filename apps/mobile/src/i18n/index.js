@@ -8,7 +8,10 @@ import detail from './en/detail.json';
 import link from './en/link.json';
 import list from './en/list.json';
 import mode from './en/mode.json';
+import notifications from './en/notifications.json';
 import onCall from './en/onCall.json';
+import settings from './en/settings.json';
+import personal from './en/personal.json';
 import signIn from './en/signIn.json';
 
 const en = {
@@ -19,7 +22,10 @@ const en = {
   link,
   list,
   mode,
+  notifications,
   onCall,
+  personal,
+  settings,
   signIn,
 };
 

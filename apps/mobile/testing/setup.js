@@ -13,3 +13,10 @@ jest.mock('expo-secure-store', () => require('~/storage/testing/keychains').secu
 jest.mock('react-native-keychain', () => require('~/storage/testing/keychains').keychain);
 jest.mock('react-native-passkeys', () => ({ isSupported: () => true, get: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+  unregisterTaskAsync: jest.fn(async () => {}),
+}));

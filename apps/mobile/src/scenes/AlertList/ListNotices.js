@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Notice } from '~/components/Notice';
 import { AdminNotices } from '~/containers/AdminNotices';
+import { PermissionNotice } from '~/containers/PermissionNotice';
 import { connectionName } from '~/hooks/useConnectionName';
 import { useLink } from '~/stores/link';
 import { useSession } from '~/stores/session';
@@ -19,6 +20,7 @@ export function ListNotices({ server, refresh, onShowSources }) {
     <View style={styles.notices}>
       <LinkNotice refresh={refresh} />
       <SourceNotices onShowSources={onShowSources} />
+      <PermissionNotice />
       <OverflowNotice />
       <ServerNotice server={server} refresh={refresh} />
       <AdminNotices />

@@ -1,12 +1,15 @@
 import { QueryClient } from '@tanstack/react-query';
-import { Admin, Resource } from 'react-admin';
+import { Admin, CustomRoutes, Resource } from 'react-admin';
+import { Route } from 'react-router';
 
 import { authProvider } from './authProvider.js';
 import { dataProvider } from './dataProvider.js';
 import { resources } from './resources.js';
 import { PortalLayout } from './shell/PortalLayout.jsx';
 import { darkTheme, lightTheme } from './shell/theme.js';
+import { JoinPage } from './signIn/JoinPage.jsx';
 import { SignInPage } from './signIn/SignInPage.jsx';
+import { SsoReturnPage } from './signIn/SsoReturnPage.jsx';
 
 // A refusal is shown at once, and a write made offline fails instead of going out later.
 const queryClient = new QueryClient({
@@ -32,5 +35,10 @@ export const App = () => (
     {resources.map((resource) => (
       <Resource key={resource.name} {...resource} />
     ))}
+    <CustomRoutes noLayout>
+      <Route path="/setup" element={<JoinPage />} />
+      <Route path="/join" element={<JoinPage />} />
+      <Route path="/sso" element={<SsoReturnPage />} />
+    </CustomRoutes>
   </Admin>
 );

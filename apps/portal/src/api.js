@@ -1,6 +1,6 @@
 import { HttpError } from 'react-admin';
 
-import { readToken } from './session.js';
+import { endSession, readToken } from './session.js';
 
 const UNREACHABLE = 'The server cannot be reached. Check your connection and try again.';
 
@@ -23,6 +23,7 @@ export async function request(path, { method = 'GET', json, searchParams = {} } 
     throw new HttpError(UNREACHABLE, 0);
   });
   if (response.ok) return response;
+  if (response.status === 401 && token) endSession();
   const body = await response.json().catch(() => null);
   const message = body?.error?.message ?? `The server answered ${response.status}.`;
   throw new HttpError(message, response.status, body);
@@ -33,3 +34,5 @@ export async function api(path, options) {
   const text = await (await request(path, options)).text();
   return text ? JSON.parse(text) : null;
 }
+
+export const post = (path, json) => api(path, { method: 'POST', json });

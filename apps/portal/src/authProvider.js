@@ -1,6 +1,8 @@
 import { api } from './api.js';
 import { forgetToken, readToken } from './session.js';
 
+const OPEN_TO_ALL = ['account', 'sessions'];
+
 // Kept for the life of the page. It only decides what is shown: the server checks each request.
 let profile = null;
 
@@ -19,11 +21,8 @@ export const authProvider = {
   async checkAuth() {
     if (!readToken()) throw signedOut();
   },
-  async checkError({ status }) {
-    if (status !== 401) return;
-    forgetToken();
-    throw new Error('Your session has ended. Sign in again.');
-  },
+  // `request` ends a refused session itself, since not every call goes through the data provider.
+  async checkError() {},
   async logout() {
     // Out of reach, the server cannot be told; this browser forgets the session all the same.
     if (readToken()) await api('/auth/sign-out', { method: 'POST' }).catch(() => null);
@@ -35,5 +34,5 @@ export const authProvider = {
     return { ...me, fullName: me.displayName };
   },
   canAccess: async ({ resource }) =>
-    resource === 'account' || (await readProfile()).role === 'admin',
+    OPEN_TO_ALL.includes(resource) || (await readProfile()).role === 'admin',
 };

@@ -1,11 +1,14 @@
 import { Box } from '@mui/material';
-import { AppBar, Layout, TitlePortal } from 'react-admin';
+import { AppBar, Layout, TitlePortal, useGetIdentity, UserMenu } from 'react-admin';
 
-const PortalBar = () => (
-  <AppBar color="primary">
-    <TitlePortal component="h1" />
-  </AppBar>
-);
+function PortalBar() {
+  const { identity } = useGetIdentity();
+  return (
+    <AppBar color="primary" userMenu={<UserMenu label={identity?.fullName} />}>
+      <TitlePortal component="h1" />
+    </AppBar>
+  );
+}
 
 export const PortalLayout = ({ children }) => (
   <Layout appBar={PortalBar}>

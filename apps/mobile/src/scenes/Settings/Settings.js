@@ -1,4 +1,5 @@
 import { Screen } from '~/components/Screen';
+import { NotificationSettings } from '~/containers/NotificationSettings';
 
 import { Account } from './Account';
 import { Privacy } from './Privacy';
@@ -8,6 +9,7 @@ export function Settings() {
   return (
     <Screen testID="settings">
       <Account />
+      <NotificationSettings />
       <ThemeChoice />
       <Privacy />
     </Screen>

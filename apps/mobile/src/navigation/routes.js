@@ -30,6 +30,7 @@ export const STACK = [
   { name: 'SignIn', component: SignIn, title: 'signIn:title', stages: ['signIn'] },
   { name: 'TrialStart', component: TrialStart, title: 'personal:title', stages: ['trialStart'] },
   { name: 'Paywall', component: Paywall, title: 'personal:title', stages: ['paywall'] },
+  { name: 'Settings', component: Settings, title: 'settings:title', stages: ['paywall'] },
   {
     name: 'Subscription',
     component: Subscription,

@@ -110,7 +110,11 @@ export function AttemptsChart({ endpointId }) {
           onChange={(_event, chosen) => setHours(chosen ?? hours)}
         >
           {Object.entries(SPANS).map(([value, label]) => (
-            <ToggleButton key={value} value={value} sx={{ color: 'text.primary' }}>
+            <ToggleButton
+              key={value}
+              value={value}
+              sx={{ color: 'text.primary', textTransform: 'none' }}
+            >
               {label}
             </ToggleButton>
           ))}

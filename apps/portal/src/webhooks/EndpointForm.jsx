@@ -99,7 +99,6 @@ function EndpointForm({ saved, send }) {
         {...(saved
           ? { helperText: `Leave empty to keep the saved address at ${saved.host}.` }
           : { validate: required() })}
-        type="url"
         autoComplete="off"
       />
       <TextInput {...field('label')} validate={maxLength(rules.label.maxLength)} />

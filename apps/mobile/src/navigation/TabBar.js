@@ -44,7 +44,8 @@ function Tab({ name, title, icon, useBadge = useNoBadge, active, onPress }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(themed);
   const small = cappedText(useAppTheme().type.micro, LABEL_GROWTH);
-  const badge = useBadge();
+  const count = useBadge();
+  const badge = count > MAX_BADGE ? `${MAX_BADGE}+` : count;
   const tone = active ? 'primary' : 'muted';
   return (
     <Touchable
@@ -59,15 +60,16 @@ function Tab({ name, title, icon, useBadge = useNoBadge, active, onPress }) {
     >
       <View style={[styles.pill, active && styles.activePill]}>
         <Icon name={icon} size={22} tone={tone} />
-        {badge ? (
-          <Text {...small} style={[small.style, styles.badge]}>
-            {badge > MAX_BADGE ? `${MAX_BADGE}+` : badge}
-          </Text>
-        ) : null}
       </View>
       <Text {...small} tone={tone} numberOfLines={1}>
         {t(title)}
       </Text>
+      {/* After the label, so that the visible words come in the order that they are spoken. */}
+      {badge ? (
+        <Text {...small} style={[small.style, styles.badge]}>
+          {badge}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
@@ -84,8 +86,9 @@ const themed = ({ colors, space, tones }) => ({
   activePill: { backgroundColor: tones.primary.soft },
   badge: {
     position: 'absolute',
-    top: -2,
-    left: 30,
+    top: 2,
+    left: '50%',
+    marginLeft: space.xs,
     paddingHorizontal: 5,
     borderRadius: 9,
     overflow: 'hidden',

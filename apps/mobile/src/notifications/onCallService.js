@@ -34,6 +34,7 @@ export const onCallService = {
         channelId: ID,
         asForegroundService: true,
         ongoing: true,
+        smallIcon: 'notification_icon',
         pressAction: { id: 'default', launchActivity: 'default' },
       },
     });

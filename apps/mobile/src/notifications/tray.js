@@ -85,6 +85,7 @@ export const tray = {
         importance: CHANNELS[channel].importance,
         ...(channel !== 'silent' && { sound: 'default' }),
         showTimestamp: true,
+        smallIcon: 'notification_icon',
         pressAction: { id: 'default', launchActivity: 'default' },
       },
       ios: iosOptions(channel, settings),

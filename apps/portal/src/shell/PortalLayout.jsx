@@ -4,14 +4,14 @@ import { AppBar, Layout, TitlePortal, useGetIdentity, UserMenu } from 'react-adm
 function PortalBar() {
   const { identity } = useGetIdentity();
   return (
-    <AppBar color="primary" userMenu={<UserMenu label={identity?.fullName} />}>
+    <AppBar alwaysOn color="primary" userMenu={<UserMenu label={identity?.fullName} />}>
       <TitlePortal component="h1" />
     </AppBar>
   );
 }
 
 export const PortalLayout = ({ children }) => (
-  <Layout appBar={PortalBar}>
+  <Layout appBar={PortalBar} appBarAlwaysOn>
     <Box sx={{ pt: 1, pb: 3 }}>{children}</Box>
   </Layout>
 );

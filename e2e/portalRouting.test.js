@@ -101,7 +101,7 @@ describe("the portal's connections, groups and schedule", { skip }, () => {
     await row(page, `${year}`).waitFor({ state: 'detached' });
   });
 
-  test('a rota that puts nobody on call is refused, and the form is kept', async (t) => {
+  test('a rota that puts nobody on call is refused, and turns keep the order chosen', async (t) => {
     const [group] = await listed('/groups');
     const page = await openPortal(t, sandbox, '/oncall/rotas/create');
     await choose(page, 'Group', group.name);
@@ -110,8 +110,9 @@ describe("the portal's connections, groups and schedule", { skip }, () => {
     await page.getByText('This rota puts nobody on call').waitFor();
 
     await choose(page, 'Members, in turn', 'member@sandbox.example');
+    await choose(page, 'Members, in turn', 'admin@sandbox.example');
     await press(page, 'Save');
-    await row(page, 'Monday 09:00').first().waitFor();
+    await row(page, /Monday 09:00: .*Member, then .*Admin/).waitFor();
     await assertAccessible(page);
     await goTo(page, 'On-call schedule');
     await row(page, 'Rota').first().waitFor();

@@ -79,7 +79,7 @@ function SavedConnectionForm() {
 
 export function ConnectionEdit() {
   return (
-    <Edit transform={toEdit} queryOptions={READ_ONCE}>
+    <Edit title="Edit connection" transform={toEdit} queryOptions={READ_ONCE}>
       <SavedConnectionForm />
     </Edit>
   );

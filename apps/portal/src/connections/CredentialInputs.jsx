@@ -26,7 +26,8 @@ function CredentialInput({ source, name, saved }) {
     const choices = field.enum.map((id) => ({ id, name: id }));
     return <SelectInput {...common} isRequired choices={choices} defaultValue={field.default} />;
   }
-  if (field.writeOnly) return <PasswordInput {...common} autoComplete="new-password" />;
+  if (field.writeOnly)
+    return <PasswordInput {...common} size="medium" autoComplete="new-password" />;
   return <TextInput {...common} autoComplete="off" placeholder={field.examples?.[0]} />;
 }
 

@@ -93,7 +93,7 @@ export function GroupCreate() {
 
 export function GroupEdit() {
   return (
-    <Edit transform={toGroup}>
+    <Edit title="Edit group" transform={toGroup}>
       <GroupForm />
     </Edit>
   );

@@ -49,11 +49,16 @@ export function RotaCreate() {
         <TimeZoneInput />
         <DateInput
           source="startsOn"
+          size="medium"
           label="First week"
           helperText="Any day of that Monday-to-Sunday week"
           validate={required()}
         />
-        <NumberInput source="weeks" validate={[required(), minValue(1), maxValue(104)]} />
+        <NumberInput
+          source="weeks"
+          size="medium"
+          validate={[required(), minValue(1), maxValue(104)]}
+        />
         <Typography variant="body2" gutterBottom>
           A shift runs from one handover to the next. One handover makes a plain weekly rotation.
         </Typography>

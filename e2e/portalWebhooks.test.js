@@ -27,10 +27,8 @@ async function takeSecret(page) {
   return secret;
 }
 
-/** Judges the page from its top, where the title is, and once fades have ended. */
+/** Contrast can be judged only once fades have ended. */
 async function assertSettledAndAccessible(page) {
-  await page.evaluate(() => window.scrollTo(0, 0));
-  await page.getByRole('heading', { level: 1 }).waitFor();
   await page.waitForFunction(() => document.getAnimations().length === 0);
   await assertAccessible(page);
 }
@@ -136,7 +134,7 @@ describe('webhooks and the audit trail in the portal', { skip }, () => {
     const log = async (state) =>
       (await sandbox.api('GET', `/webhooks/deliveries?endpointId=${id}&state=${state}`)).items;
 
-    const page = await openPortal(t, sandbox, `/webhooks/${id}/show`);
+    const page = await openPortal(t, sandbox, `/webhooks/${id}/show`, { colorScheme: 'dark' });
     await confirm(page, 'Send open alerts');
     await page.getByText('Queued 3 deliveries.').waitFor();
     await eventually(async () => (await log('pending')).length === 0);

@@ -11,7 +11,12 @@ const noBulkActions = { defaultProps: { bulkActionButtons: false } };
 
 const themeFrom = (base, { primary, bar }) => ({
   ...base,
-  palette: { ...base.palette, primary: { main: primary }, secondary: { main: primary } },
+  palette: {
+    ...base.palette,
+    contrastThreshold: 4.5,
+    primary: { main: primary },
+    secondary: { main: primary },
+  },
   typography: { ...base.typography, fontFamily: 'system-ui, sans-serif' },
   components: {
     ...base.components,

@@ -25,20 +25,10 @@ const TASKS = {
   screenshots: afterBuild('./screenshots.js'),
   lint: () => runTools(['eslint', '.', '--max-warnings=0'], ['prettier', '--check', '.']),
   format: () => runTools(['prettier', '--write', '--log-level=warn', '.']),
-  // Bytecode needs a compiler that is not shipped for every processor, and adds no check.
-  bundle: () =>
-    runTools([
-      'expo',
-      'export',
-      'apps/mobile',
-      '-p',
-      'ios',
-      '-p',
-      'android',
-      '--no-bytecode',
-      '--output-dir',
-      '.expo/native',
-    ]),
+  async bundle() {
+    await install();
+    if (!(await run('npm', ['run', 'bundle', '--workspace', 'apps/mobile']))) fail('expo failed.');
+  },
 };
 
 await launch(() => {

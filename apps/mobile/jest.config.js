@@ -10,7 +10,6 @@ const UNCOMPILED = [
   '@shopify/flash-list',
   '@notifee',
   '@noble',
-  '@hookform',
   'ky/',
   'i18next',
   'react-i18next',

@@ -21,8 +21,8 @@ describe("the phone's link to its server", { skip }, () => {
 
   const onServer = ({ id }) =>
     eventually(() => sandbox.api('GET', `/alerts/${encodeURIComponent(id)}`));
-  const cached = (page, text) =>
-    eventually(async () => (await storedOnDevice(page)).includes(text));
+  const cached = (page, text, key) =>
+    eventually(async () => (await storedOnDevice(page, key)).includes(text));
 
   async function openListWith(t, title) {
     const page = await openPhone(t);
@@ -34,7 +34,9 @@ describe("the phone's link to its server", { skip }, () => {
 
   test('a server silent for 10 s gives the reason, a retry and the cached list', async (t) => {
     const { page } = await openListWith(t, 'Seen before the silence');
-    await cached(page, 'Seen before the silence');
+    // A first save counts only once its head and its format, which are written last, are down.
+    await cached(page, 'Seen before the silence', 'secops.cache.head');
+    await cached(page, '1', 'secops.cache.format');
 
     await page.routeWebSocket(/socket\.io/, () => {});
     await page.route(/\/(alerts(\/changes)?\?|me$|connections$)/, () => {});
